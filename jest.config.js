@@ -1,0 +1,41 @@
+const sharedOptions = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // Global look-ups are slow in the sandbox, and signal processing calls Math for every sample.
+  sandboxInjectedGlobals: ["Math"],
+  modulePathIgnorePatterns: ["<rootDir>/.cache/", "<rootDir>/functions/lib/"],
+};
+
+const nodeOptions = {
+  ...sharedOptions,
+  testEnvironment: "<rootDir>/test/node-environment.js",
+  transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+};
+
+module.exports = {
+  // A cold transform cache delays the first screen test by more than a minute.
+  testTimeout: 300_000,
+  projects: [
+    {
+      ...nodeOptions,
+      displayName: "unit",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: [
+        "/node_modules/",
+        "<rootDir>/functions/",
+        "<rootDir>/test/browser/",
+        "\\.model\\.test\\.ts$",
+      ],
+    },
+    {
+      ...sharedOptions,
+      displayName: "app",
+      preset: "jest-expo",
+      resolver: "react-native-reanimated/jest/resolver",
+      setupFilesAfterEnv: ["<rootDir>/test/set-up-app-tests.ts"],
+      testMatch: ["<rootDir>/**/*.test.tsx"],
+    },
+    { ...nodeOptions, displayName: "collector", testMatch: ["<rootDir>/functions/**/*.test.ts"] },
+    { ...nodeOptions, displayName: "model", testMatch: ["<rootDir>/**/*.model.test.ts"] },
+    { ...nodeOptions, displayName: "browser", testMatch: ["<rootDir>/test/browser/**/*.test.ts"] },
+  ],
+};

@@ -1,0 +1,5 @@
+// Expo's development server calls Promise.withResolvers, which Node 20 lacks.
+require("core-js/actual/promise/with-resolvers");
+const { getDefaultConfig } = require("expo/metro-config");
+
+module.exports = getDefaultConfig(__dirname);
