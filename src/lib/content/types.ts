@@ -1,0 +1,79 @@
+import type { TimeSpan } from "@/src/lib/analysis/pcm";
+
+export type PairSide = "A" | "B";
+
+export type PairWord = {
+  ipa: string;
+  /** A short Korean meaning. */
+  meaning: string;
+  /** In the model's alphabet. */
+  phonemes: string;
+};
+
+/** A voice in which the two words of a pair were verified. */
+export type PairVoice = { name: string };
+
+export type Pair = {
+  id: number;
+  /** Position in the course, from 1. */
+  order: number;
+  wordA: string;
+  wordB: string;
+  /** The sound of word A, then that of word B. One id where a word only lacks the other's sound. */
+  soundIds: string[];
+  contrastId: string;
+  words: Record<PairSide, PairWord>;
+  voices: PairVoice[];
+};
+
+/** A group of pairs that train the same distinction. */
+export type Contrast = { id: string; label: string; labelKo: string };
+
+export type SentenceWord = {
+  /** As displayed, with its punctuation. */
+  text: string;
+  /** In the model's alphabet, without punctuation. */
+  phonemes: string;
+  syllableCount: number;
+  isStressed: boolean;
+  hasBreakAfter: boolean;
+};
+
+export type FinalTone = "rise" | "fall";
+
+/** Measured on the native audio of the sentence. */
+export type ReferenceProsody = {
+  durationSeconds: number;
+  words: TimeSpan[];
+  pauses: (TimeSpan & { afterWordIndex: number })[];
+};
+
+export type Sentence = {
+  id: number;
+  pairId: number;
+  text: string;
+  kind: "idiom" | "proverb" | "conversation";
+  /** In Korean. */
+  translation: string;
+  words: SentenceWord[];
+  finalTone: FinalTone;
+  referenceProsody: ReferenceProsody;
+};
+
+export type Sound = {
+  id: string;
+  ipa: string;
+  category: "vowel" | "consonant";
+  exampleWord: string;
+  tip: string;
+  tipKo: string;
+  isAbsentInKorean: boolean;
+};
+
+export type ContentPack = {
+  modelVersion: string;
+  pairs: Pair[];
+  sentences: Sentence[];
+  sounds: Sound[];
+  contrasts: Contrast[];
+};
