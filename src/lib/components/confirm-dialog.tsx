@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useTheme } from "@/src/lib/contexts/theme-context";
+import { SPACING } from "@/src/lib/theme";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+
+type Props = {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  /** Names the action, such as "Delete". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmDialog(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={props.isOpen}
+      onRequestClose={props.onCancel}
+    >
+      <View style={[styles.scrim, { backgroundColor: theme.colors.scrim }]}>
+        <View onAccessibilityEscape={props.onCancel} style={[theme.styles.card, styles.dialog]}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="title">
+              {props.title}
+            </AppText>
+            <AppText color="textMuted">{props.message}</AppText>
+            <View style={styles.actions}>
+              <Button
+                variant="text"
+                label={props.cancelLabel ?? t("common.cancel")}
+                disabled={props.isBusy}
+                onPress={props.onCancel}
+                style={styles.action}
+              />
+              <Button
+                variant={props.isDestructive ? "danger" : "primary"}
+                label={props.confirmLabel}
+                isBusy={props.isBusy}
+                onPress={props.onConfirm}
+                style={styles.action}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 2 * SPACING.xxl,
+  },
+  dialog: { width: "100%", maxWidth: 400, maxHeight: "100%" },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginTop: SPACING.sm },
+  action: { flexGrow: 1 },
+});

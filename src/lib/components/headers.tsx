@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "@/src/lib/theme";
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+/** The header does not scroll, so large text must leave room for the content below it. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
+/** A screen that a link or a notification opened has nothing behind it. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function StackHeader({
+  title,
+  trailing,
+}: {
+  title: string;
+  trailing?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <IconButton icon="arrow-left" accessibilityLabel={t("common.back")} onPress={navigateBack} />
+      <HeaderTitle title={title} />
+      {trailing}
+    </View>
+  );
+}
+
+export function TabHeader({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, styles.tabHeader]}>
+      <HeaderTitle title={title} />
+      <IconButton
+        icon="cog"
+        accessibilityLabel={t("settings.title")}
+        onPress={() => router.navigate("/settings")}
+      />
+    </View>
+  );
+}
+
+function HeaderTitle({ title }: { title: string }): ReactNode {
+  return (
+    <AppText
+      role="heading"
+      variant="title"
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      style={styles.title}
+    >
+      {title}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, padding: SPACING.xs },
+  tabHeader: { paddingLeft: SPACING.lg + SPACING.xs },
+  title: { flex: 1 },
+});
