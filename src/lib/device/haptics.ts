@@ -1,0 +1,5 @@
+export type HapticFeedback = "tap" | "success" | "failure";
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
