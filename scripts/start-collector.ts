@@ -1,0 +1,3 @@
+import { startEmulators } from "./lib/emulators";
+
+void startEmulators().then((exitCode) => process.exit(exitCode));
