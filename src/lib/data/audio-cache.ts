@@ -1,0 +1,93 @@
+import uuid from "react-native-uuid";
+import type { DateKey } from "@/src/lib/device/clock";
+import type { Database, SqlValue } from "@/src/lib/device/database";
+import { AUDIO_CACHE_DIRECTORY } from "./file-transactions";
+import type { RepositoryContext } from "./repository-context";
+import { isAnySourceExcluded } from "./voice-profile";
+
+export type AudioCacheEntry = {
+  key: string;
+  path: string;
+  /** The last date on which the entry is kept. */
+  dateKey: DateKey;
+  bytes: number;
+};
+
+export type NewCachedAudio = Pick<AudioCacheEntry, "key" | "dateKey"> & { wavBytes: Uint8Array };
+
+export type RenditionSource = { pairId: number; sourceSessionIds: string[] };
+
+/** Generated audio. It does not count as usage, and its changes notify no subscriber. */
+export interface AudioCacheRepository {
+  getEntry(key: string): Promise<AudioCacheEntry | null>;
+  /** Replaces an entry with the same key. */
+  saveEntry(audio: NewCachedAudio): Promise<AudioCacheEntry>;
+  /**
+   * Saves own-voice audio. Stores nothing and resolves to null when the learner has meanwhile
+   * deleted a source recording or reset the voice profile.
+   */
+  saveRendition(audio: NewCachedAudio, source: RenditionSource): Promise<AudioCacheEntry | null>;
+  /** Keeps the entries at least until `dateKey`. Ignores unknown keys. */
+  keepEntriesUntil(keys: string[], dateKey: DateKey): Promise<void>;
+  deleteEntriesBefore(dateKey: DateKey): Promise<void>;
+  deleteEntriesByPrefix(keyPrefix: string): Promise<void>;
+}
+
+export function createAudioCacheRepository({
+  database,
+  fileTransactions,
+}: RepositoryContext): AudioCacheRepository {
+  function writeEntry<Result>(
+    { key, dateKey, wavBytes }: NewCachedAudio,
+    storeEntry: (transaction: Database, entry: AudioCacheEntry) => Promise<Result>,
+  ): Promise<Result> {
+    const path = `${AUDIO_CACHE_DIRECTORY}/${uuid.v4()}.wav`;
+    return fileTransactions.addFile({ path, bytes: wavBytes }, (transaction) =>
+      storeEntry(transaction, { key, path, dateKey, bytes: wavBytes.length }),
+    );
+  }
+
+  function deleteEntries(condition: string, parameter: SqlValue): Promise<void> {
+    return fileTransactions.releaseFiles((transaction) =>
+      transaction.runStatement(`DELETE FROM audio_cache WHERE ${condition}`, [parameter]),
+    );
+  }
+
+  return {
+    async getEntry(key) {
+      const [entry] = await database.queryRows<AudioCacheEntry>(
+        "SELECT key, path, date_key AS dateKey, bytes FROM audio_cache WHERE key = ?",
+        [key],
+      );
+      return entry ?? null;
+    },
+    saveEntry: (audio) => writeEntry(audio, replaceEntry),
+    saveRendition: (audio, source) =>
+      writeEntry(audio, async (transaction, entry) => {
+        if (await isAnySourceExcluded(transaction, source.sourceSessionIds)) return null;
+        return replaceEntry(transaction, entry, source.pairId);
+      }),
+    keepEntriesUntil: (keys, dateKey) =>
+      database.runStatement(
+        `UPDATE audio_cache SET date_key = ?1
+        WHERE date_key < ?1 AND key IN (SELECT value FROM json_each(?2))`,
+        [dateKey, JSON.stringify(keys)],
+      ),
+    deleteEntriesBefore: (dateKey) => deleteEntries("date_key < ?", dateKey),
+    deleteEntriesByPrefix: (keyPrefix) => deleteEntries("instr(key, ?) = 1", keyPrefix),
+  };
+}
+
+async function replaceEntry(
+  transaction: Database,
+  entry: AudioCacheEntry,
+  renditionPairId: number | null = null,
+): Promise<AudioCacheEntry> {
+  // REPLACE would not fire the trigger that releases the previous file.
+  await transaction.runStatement("DELETE FROM audio_cache WHERE key = ?", [entry.key]);
+  await transaction.runStatement(
+    "INSERT INTO audio_cache (key, path, date_key, bytes, rendition_pair_id) VALUES (?, ?, ?, ?, ?)",
+    [entry.key, entry.path, entry.dateKey, entry.bytes, renditionPairId],
+  );
+  return entry;
+}
