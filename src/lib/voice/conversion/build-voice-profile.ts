@@ -1,0 +1,44 @@
+import { computeMedian } from "@/src/lib/analysis/math";
+import { analyzeProfileRecording, type ProfileInput } from "./profile-recording";
+import { getSpeechSeconds, type ProfileRecording, type VoiceProfile } from "./voice-profile";
+
+/** The profile takes recordings until it holds this much speech, and then only cleaner ones. */
+export const FULL_PROFILE_SECONDS = 60;
+/** From this signal-to-noise ratio up, noise lies below the weak consonants. */
+const CLEAN_SIGNAL_TO_NOISE_DB = 30;
+/** A recording that is not clean is used only if it is within this range of the cleanest. */
+const SIGNAL_TO_NOISE_RANGE_DB = 10;
+
+/** Throws when none of `inputs` contains voiced speech. */
+export async function buildVoiceProfile(inputs: ProfileInput[]): Promise<VoiceProfile> {
+  const recordings: ProfileRecording[] = [];
+  for (const input of inputs) {
+    const recording = await analyzeProfileRecording(input);
+    if (recording !== null) recordings.push(recording);
+  }
+  if (recordings.length === 0) {
+    throw new Error(`None of the ${inputs.length} profile recordings contains voiced speech.`);
+  }
+  return combineRecordings(selectRecordings(recordings));
+}
+
+/** Returns the cleanest minute of `recordings`, cleanest first. */
+export function selectRecordings(recordings: ProfileRecording[]): ProfileRecording[] {
+  const ranking = [...recordings].sort((a, b) => b.signalToNoiseDb - a.signalToNoiseDb);
+  const minSignalToNoiseDb = Math.min(
+    CLEAN_SIGNAL_TO_NOISE_DB,
+    ranking[0].signalToNoiseDb - SIGNAL_TO_NOISE_RANGE_DB,
+  );
+  return ranking.filter(
+    ({ signalToNoiseDb }, index) =>
+      signalToNoiseDb >= minSignalToNoiseDb &&
+      getSpeechSeconds(ranking.slice(0, index)) < FULL_PROFILE_SECONDS,
+  );
+}
+
+export async function combineRecordings(recordings: ProfileRecording[]): Promise<VoiceProfile> {
+  return {
+    recordings,
+    medianPitchHz: computeMedian(recordings.map((entry) => entry.medianPitchHz)),
+  };
+}
