@@ -8,7 +8,9 @@ const sharedOptions = {
 const nodeOptions = {
   ...sharedOptions,
   testEnvironment: "<rootDir>/test/node-environment.js",
-  transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  // This package is published only as an ES module.
+  transformIgnorePatterns: ["/node_modules/(?!cmu-pronouncing-dictionary)"],
 };
 
 module.exports = {
@@ -22,7 +24,7 @@ module.exports = {
       testPathIgnorePatterns: [
         "/node_modules/",
         "<rootDir>/functions/",
-        "<rootDir>/test/browser/",
+        "<rootDir>/test/(browser|native)/",
         "\\.model\\.test\\.ts$",
       ],
     },
@@ -36,6 +38,7 @@ module.exports = {
     },
     { ...nodeOptions, displayName: "collector", testMatch: ["<rootDir>/functions/**/*.test.ts"] },
     { ...nodeOptions, displayName: "model", testMatch: ["<rootDir>/**/*.model.test.ts"] },
+    { ...nodeOptions, displayName: "native", testMatch: ["<rootDir>/test/native/**/*.test.ts"] },
     { ...nodeOptions, displayName: "browser", testMatch: ["<rootDir>/test/browser/**/*.test.ts"] },
   ],
 };

@@ -44,6 +44,11 @@ const LIGHT_PALETTE = {
   ownVoice: "#086b62",
   ownVoiceSoft: "#d6f3ef",
   scrim: "#00000080",
+  skin: "#f6e3d8",
+  skinOutline: "#a07f70",
+  tongue: "#f29aa5",
+  tongueOutline: "#b8475c",
+  teeth: "#ffffff",
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -73,6 +78,11 @@ const DARK_PALETTE: Palette = {
   ownVoice: "#5ad4c5",
   ownVoiceSoft: "#0f3430",
   scrim: "#000000b3",
+  skin: "#40363a",
+  skinOutline: "#9c8a8c",
+  tongue: "#b85668",
+  tongueOutline: "#f5a9b5",
+  teeth: "#e6e2da",
 };
 
 /** The colour pairs of chips and notices. */
