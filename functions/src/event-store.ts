@@ -20,7 +20,10 @@ export async function storeEvents({ installId, events }: EventsRequest): Promise
 }
 
 export async function deleteEvents({ installId }: DeleteRequest): Promise<void> {
-  await getFirestore().recursiveDelete(getEventCollection(installId));
+  // The default throttle of 500 writes a second would keep the learner waiting.
+  const writer = getFirestore().bulkWriter({ throttling: false });
+  await getFirestore().recursiveDelete(getEventCollection(installId), writer);
+  await writer.close();
 }
 
 function getEventCollection(installId: string): CollectionReference {
