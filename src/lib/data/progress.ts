@@ -20,10 +20,8 @@ export type DaySummary = DayPlan &
 /** Lists of days are newest first. Date ranges include both bounds. */
 export interface ProgressRepository {
   getDaySummary(dateKey: DateKey): Promise<DaySummary | null>;
-  /** The days with at least one session or trial. */
-  listActiveDays(startDateKey: DateKey, endDateKey: DateKey): Promise<DaySummary[]>;
-  /** The dates of the first and last active day. Null before any practice. */
-  getActiveRange(): Promise<{ startDateKey: DateKey; endDateKey: DateKey } | null>;
+  /** The days with at least one session or trial, up to `endDateKey` unless that is null. */
+  listActiveDays(endDateKey: DateKey | null, maxCount: number): Promise<DaySummary[]>;
   listScoredDays(maxCount: number): Promise<DaySummary[]>;
   listRecordedDays(): Promise<DaySummary[]>;
   listPracticeDates(startDateKey: DateKey, endDateKey: DateKey): Promise<DateKey[]>;
@@ -33,7 +31,7 @@ export interface ProgressRepository {
 
 type DayRow = Omit<DaySummary, "completed" | "bestScores"> & NullableScores & { completed: number };
 
-const IS_ACTIVE = "session_count + trial_count > 0";
+const MAX_DATE_KEY = "9999-12-31";
 
 export function createProgressRepository({
   database,
@@ -61,17 +59,11 @@ export function createProgressRepository({
       const [day] = await queryDays("WHERE date_key = ?", [dateKey]);
       return day ?? null;
     },
-    listActiveDays: (startDateKey, endDateKey) =>
-      queryDays(`WHERE date_key BETWEEN ? AND ? AND ${IS_ACTIVE} ORDER BY date_key DESC`, [
-        startDateKey,
-        endDateKey,
-      ]),
-    async getActiveRange() {
-      const [firstDay] = await queryDays(`WHERE ${IS_ACTIVE} ORDER BY date_key LIMIT 1`);
-      if (firstDay === undefined) return null;
-      const [lastDay] = await queryDays(`WHERE ${IS_ACTIVE} ORDER BY date_key DESC LIMIT 1`);
-      return { startDateKey: firstDay.dateKey, endDateKey: lastDay.dateKey };
-    },
+    listActiveDays: (endDateKey, maxCount) =>
+      queryDays(
+        "WHERE date_key <= ? AND session_count + trial_count > 0 ORDER BY date_key DESC LIMIT ?",
+        [endDateKey ?? MAX_DATE_KEY, maxCount],
+      ),
     listScoredDays: (maxCount) =>
       queryDays("WHERE best_intonation IS NOT NULL ORDER BY date_key DESC LIMIT ?", [maxCount]),
     listRecordedDays: () => queryDays("WHERE recording_bytes > 0 ORDER BY date_key DESC"),

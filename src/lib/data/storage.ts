@@ -1,4 +1,3 @@
-import type { Catalog } from "@/src/lib/content/catalog";
 import type { Clock } from "@/src/lib/device/clock";
 import type { Database } from "@/src/lib/device/database";
 import type { FileStore } from "@/src/lib/device/file-store";
@@ -12,6 +11,7 @@ import { createModelAssetRepository, type ModelAssetRepository } from "./model-a
 import { createProgressRepository, type ProgressRepository } from "./progress";
 import { createRecordingRepository, type RecordingRepository } from "./recordings";
 import { reconcileFiles } from "./recovery";
+import type { PairLookup } from "./repository-context";
 import { serializeDatabase } from "./serialized-database";
 import { createSessionRepository, type SessionRepository } from "./sessions";
 import { openSettingsRepository, type SettingsRepository } from "./settings";
@@ -43,7 +43,7 @@ export type StorageDependencies = {
   database: Database;
   files: FileStore;
   clock: Clock;
-  catalog: Catalog;
+  catalog: PairLookup;
   /** Returns a version 4 UUID from a cryptographically secure source. */
   createSecureUuid: () => string;
 };

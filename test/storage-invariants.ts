@@ -1,0 +1,33 @@
+import {
+  AUDIO_CACHE_DIRECTORY,
+  RECORDING_DIRECTORY,
+  VOICE_PROFILE_DIRECTORY,
+} from "@/src/lib/data/file-transactions";
+import type { Storage } from "@/src/lib/data/storage";
+import type { Database } from "@/src/lib/device/database";
+import type { FileEntry, FileStore } from "@/src/lib/device/file-store";
+
+/** Expects no orphan file, no reference to a missing or truncated file, and exact usage. */
+export async function expectConsistentStorage(
+  storage: Storage,
+  { database, files }: { database: Database; files: FileStore },
+): Promise<void> {
+  const referencedFiles = await database.queryRows<FileEntry>(
+    `SELECT recording_path AS path, bytes AS sizeBytes FROM sessions WHERE recording_path IS NOT NULL
+    UNION ALL SELECT embedding_path, bytes FROM voice_profile
+    UNION ALL SELECT path, bytes FROM audio_cache`,
+  );
+  const countedFiles = [
+    ...(await files.listFiles(RECORDING_DIRECTORY)),
+    ...(await files.listFiles(VOICE_PROFILE_DIRECTORY)),
+  ];
+  const cachedFiles = await files.listFiles(AUDIO_CACHE_DIRECTORY);
+  expect(formatEntries([...countedFiles, ...cachedFiles])).toEqual(formatEntries(referencedFiles));
+
+  const { usedBytes } = await storage.recordings.getUsage();
+  expect(usedBytes).toBe(countedFiles.reduce((total, file) => total + file.sizeBytes, 0));
+}
+
+function formatEntries(entries: FileEntry[]): string[] {
+  return entries.map(({ path, sizeBytes }) => `${path} ${sizeBytes}`).sort();
+}
