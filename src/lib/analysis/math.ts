@@ -37,3 +37,42 @@ export function convertDbToPower(levelDb: number): number {
 export function convertDbToAmplitude(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
+
+/** Returns semitones above 1 Hz. */
+export function convertHzToSemitones(frequencyHz: number): number {
+  return 12 * Math.log2(frequencyHz);
+}
+
+export function convertSemitonesToHz(semitones: number): number {
+  return 2 ** (semitones / 12);
+}
+
+export function createArray<Value>(length: number, getValue: (index: number) => Value): Value[] {
+  const values: Value[] = [];
+  for (let index = 0; index < length; index++) values[index] = getValue(index);
+  return values;
+}
+
+/** Multiplies all of `weights` with the elements of `values` from `offset` on. */
+export function computeDotProduct(
+  weights: ArrayLike<number>,
+  values: ArrayLike<number>,
+  offset: number,
+): number {
+  const count = weights.length;
+  let sum = 0;
+  for (let index = 0; index < count; index++) sum += weights[index] * values[offset + index];
+  return sum;
+}
+
+/** Returns the mean of each of the first `columnCount` columns, or zeros for no rows. */
+export function computeColumnMeans(rows: number[][], columnCount: number): number[] {
+  const rowCount = rows.length;
+  const means: number[] = [];
+  for (let column = 0; column < columnCount; column++) {
+    let sum = 0;
+    for (let row = 0; row < rowCount; row++) sum += rows[row][column];
+    means[column] = rowCount === 0 ? 0 : sum / rowCount;
+  }
+  return means;
+}

@@ -1,3 +1,4 @@
+import { computeDotProduct } from "./math";
 import { concatenateSamples, type PcmAudio } from "./pcm";
 
 /** Half the filter's length, in samples of the lower rate: flat to 80% of its Nyquist frequency. */
@@ -50,7 +51,7 @@ export function createResampler(
       const inputIndex = position | 0;
       const phase = ((position - inputIndex) * MAX_PHASE_COUNT + 0.5) | 0;
       const kernel = (kernels[phase] ??= createKernel(phase / MAX_PHASE_COUNT, radius, cutoff));
-      output[index] = applyKernel(kernel, input, inputIndex - consumedCount);
+      output[index] = computeDotProduct(kernel, input, inputIndex - consumedCount);
     }
     const nextInputIndex = Math.floor((outputCount * inputRate) / outputRate);
     pending = input.slice(nextInputIndex - consumedCount);
@@ -72,11 +73,4 @@ function createKernel(fraction: number, radius: number, cutoff: number): number[
     sum += taps[tap];
   }
   return taps.map((value) => value / sum);
-}
-
-function applyKernel(kernel: number[], input: Float32Array, offset: number): number {
-  const tapCount = kernel.length;
-  let sum = 0;
-  for (let tap = 0; tap < tapCount; tap++) sum += kernel[tap] * input[offset + tap];
-  return sum;
 }

@@ -25,6 +25,6 @@ export async function runTimeSlicedLoop(
 }
 
 /** Uses a timer because React Native's `setImmediate` is a microtask, which lets no frame render. */
-function yieldToUi(): Promise<void> {
+export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
