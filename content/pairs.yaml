@@ -1,7 +1,7 @@
 # The course, one entry a day, in order.
 #
-# words, ipa, meanings: word A, then word B. IPA is General American. A meaning gives the sense that
-#   the sentence uses, or the literal sense inside an idiom.
+# words, ipa, meanings: word A, then word B. IPA is General American. A meaning gives the common
+#   sense first, then the sentence's if that differs.
 # contrast: an id in contrasts.yaml.
 # sounds: ids in sounds.yaml, word A's and then word B's. One id where a word only lacks a sound.
 # kind: idiom or proverb if the sentence is built on an established one, otherwise conversation.
@@ -10,11 +10,11 @@
 
 - words: [right, light]
   ipa: [raɪt, laɪt]
-  meanings: [오른쪽으로, 신호등]
+  meanings: ["오른쪽, 맞는", "빛, 신호등"]
   contrast: r-l-initial
   sounds: [r, l]
   kind: conversation
-  sentence: "Turn *right* at the next *light*, | and you *can't* *miss* it. ↘"
+  sentence: "Turn *right* at the next *light*, | and you can't *miss* it. ↘"
   translation: 다음 신호등에서 우회전하면 바로 보일 거예요.
 
 - words: [coffee, copy]
@@ -55,7 +55,7 @@
 
 - words: [back, bag]
   ipa: [bæk, bæg]
-  meanings: ["도로, 제자리에", "자루, 가방"]
+  meanings: ["뒤, 도로", "가방, 자루"]
   contrast: final-voicing
   sounds: [k, g]
   kind: idiom
@@ -73,7 +73,7 @@
 
 - words: [guess, gas]
   ipa: [gɛs, gæs]
-  meanings: ["~인 것 같다", 휘발유]
+  meanings: ["추측하다, ~ 같다", "가스, 휘발유"]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
@@ -96,7 +96,7 @@
   sounds: [th, s]
   kind: conversation
   sentence: "Put on a *thick* *jacket*, | or you're going to get *sick*. ↘"
-  translation: 두꺼운 재킷을 안 입으면 병나겠어요.
+  translation: 두꺼운 재킷을 안 입으면 감기 걸려요.
 
 - words: [seat, sit]
   ipa: [sit, sɪt]
@@ -109,7 +109,7 @@
 
 - words: [vest, best]
   ipa: [vɛst, bɛst]
-  meanings: [조끼, 가장 잘]
+  meanings: [조끼, "최고의, 가장 잘"]
   contrast: v-b
   sounds: [v, b]
   kind: conversation
@@ -118,12 +118,12 @@
 
 - words: [sign, shine]
   ipa: [saɪn, ʃaɪn]
-  meanings: [간판, "햇빛, 맑은 날씨"]
+  meanings: ["안내판, 간판", "빛나다, 맑은 날씨"]
   contrast: s-sh
   sounds: [s, sh]
   kind: idiom
-  sentence: "*Rain* or *shine*, | we put the *sign* out every *morning*. ↘"
-  translation: 비가 오나 눈이 오나 아침마다 간판을 내놓아요.
+  sentence: "The *sign* says the market is *open*, | *rain* or *shine*. ↘"
+  translation: 안내판을 보니 시장은 날씨에 상관없이 연대요.
 
 - words: [color, collar]
   ipa: [ˈkʌlɚ, ˈkɑlɚ]
@@ -139,7 +139,7 @@
   meanings: [양, 배]
   contrast: iy-ih
   sounds: [iy, ih]
-  kind: idiom
+  kind: conversation
   sentence: "The *ship* rocked all *night*, | so I just lay there *counting* *sheep*. ↘"
   translation: 배가 밤새 흔들려서 잠을 못 이루고 누워만 있었어요.
 
@@ -154,7 +154,7 @@
 
 - words: [fan, pan]
   ipa: [fæn, pæn]
-  meanings: [환풍기, 프라이팬]
+  meanings: ["선풍기, 환풍기", 프라이팬]
   contrast: f-p
   sounds: [f, p]
   kind: conversation
@@ -181,7 +181,7 @@
 
 - words: [they, day]
   ipa: [ðeɪ, deɪ]
-  meanings: ["사람들, 그들", 하루]
+  meanings: ["그들, 사람들", 하루]
   contrast: dh-d
   sounds: [dh, d]
   kind: proverb
@@ -199,16 +199,16 @@
 
 - words: [think, sink]
   ipa: [θɪŋk, sɪŋk]
-  meanings: [생각하다, "가라앉다, 스며들다"]
+  meanings: [생각하다, 가라앉다]
   contrast: th-s
   sounds: [th, s]
   kind: idiom
-  sentence: "Take some time to *think*, | and let the news *sink* *in*. ↘"
-  translation: 시간을 두고 생각하면서 그 소식을 천천히 받아들여 보세요.
+  sentence: "There's no time to *think* in this job; | it's *sink* or *swim*. ↘"
+  translation: 이 일은 생각할 틈도 없어서 죽든 살든 알아서 해내야 해요.
 
 - words: [correct, collect]
   ipa: [kəˈrɛkt, kəˈlɛkt]
-  meanings: [바로잡다, 모으다]
+  meanings: ["맞는, 바로잡다", 모으다]
   contrast: r-l-medial
   sounds: [r, l]
   kind: conversation
@@ -217,7 +217,7 @@
 
 - words: [work, walk]
   ipa: [wɝk, wɔk]
-  meanings: [직장, 걷다]
+  meanings: ["일, 직장", 걷다]
   contrast: er-ao
   sounds: [er, ao]
   kind: conversation
@@ -253,7 +253,7 @@
 
 - words: [sleep, slip]
   ipa: [slip, slɪp]
-  meanings: [잠, 빠져나가다]
+  meanings: [잠, 미끄러지다]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: idiom
@@ -298,7 +298,7 @@
 
 - words: [price, prize]
   ipa: [praɪs, praɪz]
-  meanings: ["대가, 값", 상]
+  meanings: ["가격, 대가", 상]
   contrast: final-voicing
   sounds: [s, z]
   kind: idiom
@@ -307,7 +307,7 @@
 
 - words: [coat, caught]
   ipa: [koʊt, kɔt]
-  meanings: [외투, (병에) 걸렸다]
+  meanings: [외투, "잡았다, (병에) 걸렸다"]
   contrast: ow-ao
   sounds: [ow, ao]
   kind: conversation
@@ -316,7 +316,7 @@
 
 - words: [rock, lock]
   ipa: [rɑk, lɑk]
-  meanings: [돌, 잠그다]
+  meanings: ["바위, 돌", 잠그다]
   contrast: r-l-initial
   sounds: [r, l]
   kind: conversation
@@ -325,7 +325,7 @@
 
 - words: [lend, land]
   ipa: [lɛnd, lænd]
-  meanings: [빌려주다, 착륙하다]
+  meanings: [빌려주다, "땅, 착륙하다"]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: idiom
@@ -352,7 +352,7 @@
 
 - words: [fast, past]
   ipa: [fæst, pæst]
-  meanings: [빨리, "~을 지나"]
+  meanings: [빨리, "과거, ~을 지나"]
   contrast: f-p
   sounds: [f, p]
   kind: conversation
@@ -361,7 +361,7 @@
 
 - words: [shut, shot]
   ipa: [ʃʌt, ʃɑt]
-  meanings: [(눈이) 감긴, 사진 한 장]
+  meanings: ["닫다, (눈을) 감은", "발사, 사진 한 장"]
   contrast: ah-aa
   sounds: [ah, aa]
   kind: conversation
@@ -370,12 +370,12 @@
 
 - words: [crowd, cloud]
   ipa: [kraʊd, klaʊd]
-  meanings: [관중, 구름]
+  meanings: ["군중, 인파", 구름]
   contrast: r-l-cluster
   sounds: [r, l]
-  kind: idiom
-  sentence: "After the winning *goal*, | the whole *crowd* was on *cloud* *nine*. ↘"
-  translation: 결승 골이 터지자 관중 모두가 날아갈 듯 기뻐했어요.
+  kind: proverb
+  sentence: "At least the *rain* kept the *crowd* away; | every *cloud* has a silver *lining*. ↘"
+  translation: 비 덕분에 붐비지는 않았으니, 나쁜 일에도 좋은 면은 있는 법이네요.
 
 - words: [zone, Joan]
   ipa: [zoʊn, dʒoʊn]
@@ -388,7 +388,7 @@
 
 - words: [write, ride]
   ipa: [raɪt, raɪd]
-  meanings: [쓰다, 차편]
+  meanings: [쓰다, "타다, 차편"]
   contrast: final-voicing
   sounds: [t, d]
   kind: conversation
@@ -409,13 +409,13 @@
   meanings: [남자들, 남자]
   contrast: eh-ae
   sounds: [eh, ae]
-  kind: conversation
-  sentence: "One of the *men* in this photo is the *man* I *married*. ↘"
-  translation: 이 사진 속 남자들 중 한 명이 저와 결혼한 사람이에요.
+  kind: idiom
+  sentence: "Unlike the other *men* in my *family*, | Dad is a *man* of few *words*. ↘"
+  translation: 우리 집안의 다른 남자들과 달리 아빠는 과묵한 분이에요.
 
 - words: [dear, deal]
   ipa: [dɪr, dil]
-  meanings: ["이런, 저런", "일, 거래"]
+  meanings: ["소중한, 저런", "거래, 일"]
   contrast: r-l-final
   sounds: [r, l]
   kind: idiom
@@ -433,7 +433,7 @@
 
 - words: [catch, catchy]
   ipa: [kætʃ, ˈkætʃi]
-  meanings: [알아듣다, 귀에 쏙 들어오는]
+  meanings: ["잡다, 알아듣다", 귀에 쏙 들어오는]
   contrast: final-vowel
   sounds: [iy]
   kind: conversation
@@ -460,7 +460,7 @@
 
 - words: [vet, bet]
   ipa: [vɛt, bɛt]
-  meanings: [수의사, "방책, 내기"]
+  meanings: [수의사, "내기, 방책"]
   contrast: v-b
   sounds: [v, b]
   kind: idiom
@@ -469,16 +469,16 @@
 
 - words: [quick, kick]
   ipa: [kwɪk, kɪk]
-  meanings: ["간단한, 빠른", "차다, 시작하다"]
+  meanings: ["빠른, 간단한", "차다, 시작하다"]
   contrast: dropped-w
   sounds: [w]
-  kind: idiom
+  kind: conversation
   sentence: "To *kick* things *off*, | let me ask you a *quick* *question*. ↘"
   translation: 먼저 간단한 질문 하나로 시작할게요.
 
 - words: [heart, hard]
   ipa: [hɑrt, hɑrd]
-  meanings: [마음, 어려운]
+  meanings: ["심장, 마음", "단단한, 어려운"]
   contrast: final-voicing
   sounds: [t, d]
   kind: idiom
@@ -496,7 +496,7 @@
 
 - words: [head, had]
   ipa: [hɛd, hæd]
-  meanings: [머리, "~해야 했다"]
+  meanings: [머리, "가졌다, ~해야 했다"]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: idiom
@@ -505,10 +505,10 @@
 
 - words: [arrive, alive]
   ipa: [əˈraɪv, əˈlaɪv]
-  meanings: [도착하다, "활기찬, 살아 있는"]
+  meanings: [도착하다, "살아 있는, 활기찬"]
   contrast: r-l-medial
   sounds: [r, l]
-  kind: idiom
+  kind: conversation
   sentence: "When the students *arrive*, | the *whole* town comes *alive*. ↘"
   translation: 학생들이 오면 온 동네에 활기가 돌아요.
 
@@ -550,7 +550,7 @@
 
 - words: [free, flea]
   ipa: [fri, fli]
-  meanings: [한가한, 벼룩]
+  meanings: ["자유로운, 한가한", 벼룩]
   contrast: r-l-cluster
   sounds: [r, l]
   kind: conversation
@@ -559,7 +559,7 @@
 
 - words: [same, shame]
   ipa: [seɪm, ʃeɪm]
-  meanings: [같은, 아쉬운 일]
+  meanings: [같은, "창피, 아쉬운 일"]
   contrast: s-sh
   sounds: [s, sh]
   kind: conversation
@@ -581,12 +581,12 @@
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
-  sentence: "*Grab* a *pen*, | and put a new *pan* on the *shopping* list. ↘"
-  translation: 펜 좀 가져와서 장 볼 목록에 새 프라이팬도 적어 줘요.
+  sentence: "Can I borrow a *pen* to write down the *brand* of that *pan*? ↗"
+  translation: 저 프라이팬 상표를 적어 두려는데 펜 좀 빌려줄래요?
 
 - words: [reach, rich]
   ipa: [ritʃ, rɪtʃ]
-  meanings: [손이 닿는 범위, 부유한]
+  meanings: ["닿다, 닿는 범위", 부유한]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: idiom
@@ -595,12 +595,12 @@
 
 - words: [fool, full]
   ipa: [ful, fʊl]
-  meanings: [바보, "전액의, 가득 찬"]
+  meanings: ["바보, 속이다", 가득 찬]
   contrast: uw-uh
   sounds: [uw, uh]
-  kind: proverb
-  sentence: "Never pay *full* *price*; | a *fool* and his money are soon *parted*. ↘"
-  translation: 어리석은 사람은 돈을 금방 잃는 법이니, 절대 제값 다 주고 사지 마세요.
+  kind: idiom
+  sentence: "*Don't* let him *fool* you; | he's *full* of hot *air*. ↘"
+  translation: 그 사람 말은 온통 허풍이니까 속지 마세요.
 
 - words: [thing, sing]
   ipa: [θɪŋ, sɪŋ]
@@ -658,7 +658,7 @@
 
 - words: [dead, dad]
   ipa: [dɛd, dæd]
-  meanings: [배터리가 다 된, 아빠]
+  meanings: ["죽은, 방전된", 아빠]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
@@ -680,12 +680,12 @@
   contrast: er-ao
   sounds: [er, ao]
   kind: proverb
-  sentence: "I *hate* leaving my *warm* *bed*, | but the *early* bird catches the *worm*. ↘"
+  sentence: "I *hate* leaving my *warm* bed, | but the *early* bird catches the *worm*. ↘"
   translation: 따뜻한 이불에서 나오기는 싫지만, 일찍 일어나는 새가 벌레를 잡는 법이죠.
 
 - words: [fish, fishy]
   ipa: [fɪʃ, ˈfɪʃi]
-  meanings: [생선, 수상한]
+  meanings: [생선, "비린, 수상한"]
   contrast: final-vowel
   sounds: [iy]
   kind: idiom
@@ -694,7 +694,7 @@
 
 - words: [cheap, chip]
   ipa: [tʃip, tʃɪp]
-  meanings: [값이 싼, (돈을) 보태다]
+  meanings: [값이 싼, "조각, (돈을) 보태다"]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: proverb
@@ -703,12 +703,12 @@
 
 - words: [fry, fly]
   ipa: [fraɪ, flaɪ]
-  meanings: [튀기다, 비행기로 가다]
+  meanings: [튀기다, "날다, 튀다"]
   contrast: r-l-cluster
   sounds: [r, l]
-  kind: idiom
-  sentence: "I can't *fly* out for one *meeting*; | I have *bigger* fish to *fry*. ↘"
-  translation: 더 중요한 일이 있어서 회의 하나 때문에 비행기를 탈 수는 없어요.
+  kind: conversation
+  sentence: "*Dry* the fish before you *fry* it, | or the oil will *fly* *everywhere*. ↘"
+  translation: 생선은 물기를 닦고 튀겨야 기름이 사방으로 튀지 않아요.
 
 - words: [pick, pig]
   ipa: [pɪk, pɪg]
@@ -716,12 +716,12 @@
   contrast: final-voicing
   sounds: [k, g]
   kind: idiom
-  sentence: "*Pick* any restaurant you *like*, | and let's *pig* *out*. ↘"
-  translation: 마음에 드는 식당을 골라서 배 터지게 먹어 봐요.
+  sentence: "*Why* do you always pick *me* to be your *guinea* pig? ↘"
+  translation: 왜 항상 저를 실험 대상으로 골라요?
 
 - words: [fair, pair]
   ipa: [fɛr, pɛr]
-  meanings: ["적당한, 공정한", 한 벌]
+  meanings: ["공정한, 적당한", "한 쌍, 한 벌"]
   contrast: f-p
   sounds: [f, p]
   kind: conversation
@@ -733,9 +733,9 @@
   meanings: [끝, 그리고]
   contrast: eh-ae
   sounds: [eh, ae]
-  kind: proverb
-  sentence: "*All* good things must come to an *end*, | and this *trip* is no *exception*. ↘"
-  translation: 좋은 일에는 다 끝이 있는 법이고, 이번 여행도 마찬가지예요.
+  kind: conversation
+  sentence: "By the *end* of the *hike*, | I was cold *and* hungry. ↘"
+  translation: 등산이 끝날 때쯤에는 추운 데다 배까지 고팠어요.
 
 - words: [boat, bought]
   ipa: [boʊt, bɔt]
@@ -775,7 +775,7 @@
 
 - words: [least, list]
   ipa: [list, lɪst]
-  meanings: [가장 덜 중요한, 명단]
+  meanings: [가장 적은, "목록, 명단"]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: idiom
@@ -793,7 +793,7 @@
 
 - words: [seats, sheets]
   ipa: [sits, ʃits]
-  meanings: [자리, (종이) 장]
+  meanings: [자리, "시트, (종이) 장"]
   contrast: s-sh
   sounds: [s, sh]
   kind: conversation
@@ -807,11 +807,11 @@
   sounds: [th, s]
   kind: conversation
   sentence: "If it's a *sin* to like *thin* crust, | then I'm *guilty*. ↘"
-  translation: 얇은 피자를 좋아하는 게 죄라면 저는 유죄예요.
+  translation: 도우가 얇은 피자를 좋아하는 게 죄라면 저는 유죄예요.
 
 - words: [rate, late]
   ipa: [reɪt, leɪt]
-  meanings: [속도, 늦은]
+  meanings: ["비율, 속도", 늦은]
   contrast: r-l-initial
   sounds: [r, l]
   kind: idiom
@@ -829,7 +829,7 @@
 
 - words: [left, laughed]
   ipa: [lɛft, læft]
-  meanings: [나갔다, 웃었다]
+  meanings: ["떠났다, 나갔다", 웃었다]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
@@ -838,7 +838,7 @@
 
 - words: [vase, base]
   ipa: [veɪs, beɪs]
-  meanings: [꽃병, 밑바닥]
+  meanings: [꽃병, "기초, 밑바닥"]
   contrast: v-b
   sounds: [v, b]
   kind: conversation
@@ -847,7 +847,7 @@
 
 - words: [grow, glow]
   ipa: [groʊ, gloʊ]
-  meanings: ["점점 ~해지다", 빛나다]
+  meanings: ["자라다, ~해지다", 빛나다]
   contrast: r-l-cluster
   sounds: [r, l]
   kind: conversation
@@ -856,7 +856,7 @@
 
 - words: [stuck, stock]
   ipa: [stʌk, stɑk]
-  meanings: [꼼짝 못 하는, 재고]
+  meanings: ["갇힌, 꼼짝 못 하는", 재고]
   contrast: ah-aa
   sounds: [ah, aa]
   kind: conversation
@@ -883,7 +883,7 @@
 
 - words: [bus, buzz]
   ipa: [bʌs, bʌz]
-  meanings: [버스, 전화 한 통]
+  meanings: [버스, "윙 소리, 전화"]
   contrast: final-voicing
   sounds: [s, z]
   kind: idiom
@@ -892,7 +892,7 @@
 
 - words: [hour, owl]
   ipa: [aʊr, aʊl]
-  meanings: ["시각, 시간", 올빼미]
+  meanings: ["시간, 시각", 올빼미]
   contrast: r-l-final
   sounds: [r, l]
   kind: idiom
@@ -901,7 +901,7 @@
 
 - words: [push, pushy]
   ipa: [pʊʃ, ˈpʊʃi]
-  meanings: ["미루다, 밀다", 강요하는]
+  meanings: ["밀다, 미루다", 강요하는]
   contrast: final-vowel
   sounds: [iy]
   kind: conversation
@@ -946,7 +946,7 @@
 
 - words: [beat, bit]
   ipa: [bit, bɪt]
-  meanings: [(혼잡을) 피하다, 조금]
+  meanings: ["이기다, 피하다", 조금]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: conversation
@@ -955,7 +955,7 @@
 
 - words: [bowl, ball]
   ipa: [boʊl, bɔl]
-  meanings: [우묵한 그릇, 공 모양]
+  meanings: [우묵한 그릇, 공]
   contrast: ow-ao
   sounds: [ow, ao]
   kind: conversation
@@ -1013,12 +1013,12 @@
   contrast: th-s
   sounds: [th, s]
   kind: idiom
-  sentence: "It's *worth* seeing a *doctor*, | before things go from *bad* to *worse*. ↘"
+  sentence: "It's *worth* seeing a *doctor* before things go from *bad* to *worse*. ↘"
   translation: 상태가 더 나빠지기 전에 병원에 가 보는 게 좋아요.
 
 - words: [curve, curb]
   ipa: [kɝv, kɝb]
-  meanings: [커브 길, 도로 경계석]
+  meanings: ["곡선, 커브 길", 도로 경계석]
   contrast: v-b
   sounds: [v, b]
   kind: conversation
@@ -1054,7 +1054,7 @@
 
 - words: [so, show]
   ipa: [soʊ, ʃoʊ]
-  meanings: ["너무, 정말", 공연]
+  meanings: ["그래서, 너무", "보여 주다, 공연"]
   contrast: s-sh
   sounds: [s, sh]
   kind: proverb
@@ -1063,7 +1063,7 @@
 
 - words: [bet, bat]
   ipa: [bɛt, bæt]
-  meanings: [장담하다, 야구 방망이]
+  meanings: ["내기, 장담하다", 방망이]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: idiom
@@ -1081,16 +1081,16 @@
 
 - words: [leaf, leap]
   ipa: [lif, lip]
-  meanings: ["(책의) 한 장, 잎", 도약]
+  meanings: [나뭇잎, 뛰어오르다]
   contrast: f-p
   sounds: [f, p]
-  kind: idiom
-  sentence: "It takes a *leap* of *faith* to turn over a new *leaf*. ↘"
-  translation: 새사람이 되려면 일단 믿고 뛰어드는 용기가 필요해요.
+  kind: conversation
+  sentence: "My *kitten* will *leap* at every *leaf* that blows by. ↘"
+  translation: 우리 새끼 고양이는 나뭇잎이 날아올 때마다 폴짝 달려들어요.
 
 - words: [bucks, box]
   ipa: [bʌks, bɑks]
-  meanings: ["돈, 달러", 상자]
+  meanings: ["달러, 돈", 상자]
   contrast: ah-aa
   sounds: [ah, aa]
   kind: idiom
@@ -1117,7 +1117,7 @@
 
 - words: [fire, file]
   ipa: [faɪr, faɪl]
-  meanings: [화재, (서류를) 제출하다]
+  meanings: ["불, 화재", "서류철, 제출하다"]
   contrast: r-l-final
   sounds: [r, l]
   kind: conversation
@@ -1126,7 +1126,7 @@
 
 - words: [heat, hit]
   ipa: [hit, hɪt]
-  meanings: [더위, "덮치다, 치다"]
+  meanings: [더위, "치다, 덮치다"]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: idiom
@@ -1135,7 +1135,7 @@
 
 - words: [ease, easy]
   ipa: [iz, ˈizi]
-  meanings: [서서히 움직이다, 느긋하게]
+  meanings: ["편함, 서서히 하다", "쉬운, 느긋하게"]
   contrast: final-vowel
   sounds: [iy]
   kind: idiom
@@ -1153,7 +1153,7 @@
 
 - words: [stays, stage]
   ipa: [steɪz, steɪdʒ]
-  meanings: ["계속 ~한 상태이다", 무대]
+  meanings: ["머무르다, 유지하다", 무대]
   contrast: z-jh
   sounds: [z, jh]
   kind: idiom
@@ -1171,12 +1171,12 @@
 
 - words: [fright, flight]
   ipa: [fraɪt, flaɪt]
-  meanings: ["놀람, 공포", 비행]
+  meanings: ["놀람, 공포", "비행, 항공편"]
   contrast: r-l-cluster
   sounds: [r, l]
-  kind: idiom
-  sentence: "That bumpy *flight* gave me the *fright* of my *life*. ↘"
-  translation: 비행기가 어찌나 흔들리던지 간 떨어질 뻔했어요.
+  kind: conversation
+  sentence: "I got a *fright* when I couldn't find our *flight* on the *board*. ↘"
+  translation: 전광판에 우리 항공편이 안 보여서 깜짝 놀랐어요.
 
 - words: [coast, cost]
   ipa: [koʊst, kɔst]
@@ -1225,16 +1225,16 @@
 
 - words: [wheel, will]
   ipa: [wil, wɪl]
-  meanings: [운전대, "~해 주겠어요?"]
+  meanings: ["바퀴, 운전대", "~하겠다"]
   contrast: iy-ih
   sounds: [iy, ih]
-  kind: idiom
-  sentence: "If I get *sleepy*, | will *you* take the *wheel*? ↗"
-  translation: 제가 졸리면 대신 운전대를 잡아 줄래요?
+  kind: conversation
+  sentence: "If you're too *tired* to take the *wheel*, | then *I* *will*. ↘"
+  translation: 너무 피곤해서 운전을 못 하겠으면 제가 할게요.
 
 - words: [vent, bent]
   ipa: [vɛnt, bɛnt]
-  meanings: [하소연하다, 구부러진]
+  meanings: ["환기구, 하소연하다", 구부러진]
   contrast: v-b
   sounds: [v, b]
   kind: idiom
@@ -1247,7 +1247,7 @@
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
-  sentence: "We *met* in *yoga* class, | when she asked to *borrow* my *mat*. ↘"
+  sentence: "We *met* in *yoga* class when she asked to borrow my *mat*. ↘"
   translation: 요가 수업에서 그 사람이 매트를 빌려 달라고 해서 처음 만났어요.
 
 - words: [peace, peas]
@@ -1261,7 +1261,7 @@
 
 - words: [fail, pale]
   ipa: [feɪl, peɪl]
-  meanings: [(시험에) 떨어지다, 창백한]
+  meanings: ["실패하다, 낙제하다", 창백한]
   contrast: f-p
   sounds: [f, p]
   kind: conversation
@@ -1270,7 +1270,7 @@
 
 - words: [shooed, should]
   ipa: [ʃud, ʃʊd]
-  meanings: [쫓아냈다, "~해야 한다"]
+  meanings: [(훠이) 쫓았다, "~해야 한다"]
   contrast: uw-uh
   sounds: [uw, uh]
   kind: idiom
@@ -1279,7 +1279,7 @@
 
 - words: [red, led]
   ipa: [rɛd, lɛd]
-  meanings: [빨간, (결과로) 이어졌다]
+  meanings: [빨간, "이끌었다, 이어졌다"]
   contrast: r-l-initial
   sounds: [r, l]
   kind: idiom
@@ -1301,8 +1301,8 @@
   contrast: dropped-y
   sounds: ["y"]
   kind: conversation
-  sentence: "A bakery on the *east* side makes its *bread* without *yeast*. ↘"
-  translation: 동쪽 동네에 이스트 없이 빵을 만드는 빵집이 있어요.
+  sentence: "Is *bread* in the Middle *East* usually made with *yeast*? ↗"
+  translation: 중동에서는 보통 이스트를 넣어 빵을 만드나요?
 
 - words: [hearing, healing]
   ipa: [ˈhɪrɪŋ, ˈhilɪŋ]
@@ -1333,7 +1333,7 @@
 
 - words: [sort, short]
   ipa: [sɔrt, ʃɔrt]
-  meanings: ["좀, 다소", 부족한]
+  meanings: ["종류, 다소", "짧은, 부족한"]
   contrast: s-sh
   sounds: [s, sh]
   kind: idiom
@@ -1342,7 +1342,7 @@
 
 - words: [cart, card]
   ipa: [kɑrt, kɑrd]
-  meanings: [장바구니, 카드]
+  meanings: ["카트, 장바구니", 카드]
   contrast: final-voicing
   sounds: [t, d]
   kind: conversation
@@ -1351,7 +1351,7 @@
 
 - words: [come, calm]
   ipa: [kʌm, kɑm]
-  meanings: [오다, 고요]
+  meanings: [오다, "차분한, 고요"]
   contrast: ah-aa
   sounds: [ah, aa]
   kind: idiom
@@ -1360,16 +1360,16 @@
 
 - words: [tower, towel]
   ipa: [ˈtaʊɚ, ˈtaʊəl]
-  meanings: ["망루, 탑", 수건]
+  meanings: ["탑, 망루", 수건]
   contrast: r-l-final
   sounds: [r, l]
   kind: conversation
-  sentence: "Is that your *towel* over there by the *lifeguard* tower? ↗"
+  sentence: "Did you leave your *towel* over by the *lifeguard* tower? ↗"
   translation: 저기 안전 요원 망루 옆에 수건 두고 오셨어요?
 
 - words: [touch, touchy]
   ipa: [tʌtʃ, ˈtʌtʃi]
-  meanings: ["언급하다, 건드리다", 민감한]
+  meanings: ["만지다, 언급하다", 민감한]
   contrast: final-vowel
   sounds: [iy]
   kind: conversation
@@ -1378,7 +1378,7 @@
 
 - words: [fried, pride]
   ipa: [fraɪd, praɪd]
-  meanings: [튀긴, 자랑거리]
+  meanings: [튀긴, "자부심, 자랑거리"]
   contrast: f-p
   sounds: [f, p]
   kind: idiom
@@ -1387,7 +1387,7 @@
 
 - words: [cold, called]
   ipa: [koʊld, kɔld]
-  meanings: [차가운, "취소했다, 불렀다"]
+  meanings: [차가운, "불렀다, 취소했다"]
   contrast: ow-ao
   sounds: [ow, ao]
   kind: idiom
@@ -1396,7 +1396,7 @@
 
 - words: [deep, dip]
   ipa: [dip, dɪp]
-  meanings: [깊은, 잠깐 하는 수영]
+  meanings: [깊은, "담그다, 짧은 수영"]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: conversation
@@ -1414,7 +1414,7 @@
 
 - words: [thumb, sum]
   ipa: [θʌm, sʌm]
-  meanings: [엄지손가락, 금액]
+  meanings: [엄지손가락, "합계, 금액"]
   contrast: th-s
   sounds: [th, s]
   kind: idiom
@@ -1441,10 +1441,10 @@
 
 - words: [pooled, pulled]
   ipa: [puld, pʊld]
-  meanings: [(돈을) 모았다, "해냈다, 당겨 냈다"]
+  meanings: [(돈을) 모았다, "당겼다, 해냈다"]
   contrast: uw-uh
   sounds: [uw, uh]
-  kind: idiom
+  kind: conversation
   sentence: "We *pooled* our money to open a *shop*, | and we *pulled* it *off*. ↘"
   translation: 가게를 열려고 다 같이 돈을 모았고, 결국 해냈어요.
 
@@ -1459,7 +1459,7 @@
 
 - words: [faint, paint]
   ipa: [feɪnt, peɪnt]
-  meanings: [어지러운, 페인트]
+  meanings: ["희미한, 어지러운", 페인트]
   contrast: f-p
   sounds: [f, p]
   kind: conversation
@@ -1468,7 +1468,7 @@
 
 - words: [brush, blush]
   ipa: [brʌʃ, blʌʃ]
-  meanings: [털어 내다, 얼굴을 붉히다]
+  meanings: ["솔, 털어 내다", 얼굴을 붉히다]
   contrast: r-l-cluster
   sounds: [r, l]
   kind: conversation
@@ -1486,12 +1486,12 @@
 
 - words: [swoop, soup]
   ipa: [swup, sup]
-  meanings: [급습, 수프]
+  meanings: [(날아와) 덮치다, 수프]
   contrast: dropped-w
   sounds: [w]
   kind: idiom
-  sentence: "If we make *soup*, | we can use up the *leftovers* in one fell *swoop*. ↘"
-  translation: 수프를 끓이면 남은 음식을 한 번에 다 처리할 수 있어요.
+  sentence: "Keep an *eye* on your *soup*, | or the *seagulls* will *swoop* in. ↘"
+  translation: 갈매기가 덮칠 수 있으니 수프에서 눈을 떼지 마세요.
 
 - words: [gem, jam]
   ipa: [dʒɛm, dʒæm]
@@ -1513,7 +1513,7 @@
 
 - words: [turn, torn]
   ipa: [tɝn, tɔrn]
-  meanings: [몸을 돌리다, 갈등하는]
+  meanings: ["돌다, 뒤척이다", "찢어진, 갈등하는"]
   contrast: er-ao
   sounds: [er, ao]
   kind: idiom
@@ -1522,7 +1522,7 @@
 
 - words: [ways, wage]
   ipa: [weɪz, weɪdʒ]
-  meanings: [방법, 임금]
+  meanings: ["길, 방법", 임금]
   contrast: z-jh
   sounds: [z, jh]
   kind: idiom
@@ -1549,7 +1549,7 @@
 
 - words: [meal, mill]
   ipa: [mil, mɪl]
-  meanings: [식사, "공장, 방앗간"]
+  meanings: [식사, "방앗간, 공장"]
   contrast: iy-ih
   sounds: [iy, ih]
   kind: idiom
@@ -1567,7 +1567,7 @@
 
 - words: [batch, badge]
   ipa: [bætʃ, bædʒ]
-  meanings: [한 번에 만드는 분량, 명찰]
+  meanings: [한 묶음, "배지, 명찰"]
   contrast: final-voicing
   sounds: [ch, jh]
   kind: conversation
@@ -1576,7 +1576,7 @@
 
 - words: [bury, belly]
   ipa: [ˈbɛri, ˈbɛli]
-  meanings: [파묻다, 배]
+  meanings: [파묻다, 배(복부)]
   contrast: r-l-medial
   sounds: [r, l]
   kind: conversation
@@ -1594,7 +1594,7 @@
 
 - words: [wonder, wander]
   ipa: [ˈwʌndɚ, ˈwɑndɚ]
-  meanings: [놀라운 일, 딴 데로 흐르다]
+  meanings: ["궁금하다, 놀라운 일", 헤매다]
   contrast: ah-aa
   sounds: [ah, aa]
   kind: conversation
@@ -1612,7 +1612,7 @@
 
 - words: [edge, edgy]
   ipa: [ɛdʒ, ˈɛdʒi]
-  meanings: ["날, 날카로움", 신경이 곤두선]
+  meanings: ["가장자리, 날", 신경이 곤두선]
   contrast: final-vowel
   sounds: [iy]
   kind: idiom
@@ -1648,16 +1648,16 @@
 
 - words: [cooed, could]
   ipa: [kud, kʊd]
-  meanings: [옹알이했다, "~할 수 있었다"]
+  meanings: [구구 울었다, "~할 수 있었다"]
   contrast: uw-uh
   sounds: [uw, uh]
   kind: conversation
-  sentence: "When the baby *cooed* at me, | how *could* I stay *angry*? ↘"
-  translation: 아기가 저를 보고 옹알이를 하는데 어떻게 계속 화를 내겠어요?
+  sentence: "I would have slept *in* if I *could*, | but the pigeons *cooed* all *morning*. ↘"
+  translation: 할 수만 있다면 늦잠을 자고 싶었는데, 비둘기가 아침 내내 구구거렸어요.
 
 - words: [rake, lake]
   ipa: [reɪk, leɪk]
-  meanings: [갈퀴로 긁어모으다, 호수]
+  meanings: ["갈퀴, 긁어모으다", 호수]
   contrast: r-l-initial
   sounds: [r, l]
   kind: idiom
@@ -1666,7 +1666,7 @@
 
 - words: [cuff, cup]
   ipa: [kʌf, kʌp]
-  meanings: [소맷부리, 잔]
+  meanings: [소맷부리, "컵, 잔"]
   contrast: f-p
   sounds: [f, p]
   kind: idiom
@@ -1675,12 +1675,12 @@
 
 - words: [frame, flame]
   ipa: [freɪm, fleɪm]
-  meanings: [액자, "불꽃, 애인"]
+  meanings: ["틀, 액자", 불꽃]
   contrast: r-l-cluster
   sounds: [r, l]
-  kind: idiom
-  sentence: "Is the man in that *frame* an old *flame* of yours? ↗"
-  translation: 저 액자 속 남자는 옛 애인이에요?
+  kind: conversation
+  sentence: "Please move that *candle*; | the *flame* is too close{kloʊs} to the wooden *frame*. ↘"
+  translation: 불꽃이 나무 액자에 너무 가까우니 초를 좀 옮겨 주세요.
 
 - words: [reason, risen]
   ipa: [ˈrizən, ˈrɪzən]
@@ -1702,9 +1702,9 @@
 
 - words: [great, grade]
   ipa: [greɪt, greɪd]
-  meanings: [뛰어난, "등급, 기준"]
+  meanings: [훌륭한, "성적, 등급"]
   contrast: final-voicing
   sounds: [t, d]
-  kind: idiom
-  sentence: "*Lots* of players are *good*, | but only the *great* ones make the *grade*. ↘"
-  translation: 잘하는 선수는 많지만 정말 뛰어난 선수만 살아남아요.
+  kind: conversation
+  sentence: "You've done a *great* *job*, | and you don't need a *grade* to *prove* it. ↘"
+  translation: 정말 잘 해냈고, 그건 성적으로 증명할 필요도 없어요.
