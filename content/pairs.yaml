@@ -1013,7 +1013,7 @@
   contrast: th-s
   sounds: [th, s]
   kind: idiom
-  sentence: "It's *worth* seeing a *doctor* before things go from *bad* to *worse*. ↘"
+  sentence: "It's *worth* seeing a *doctor* before things go from bad to *worse*. ↘"
   translation: 상태가 더 나빠지기 전에 병원에 가 보는 게 좋아요.
 
 - words: [curve, curb]
