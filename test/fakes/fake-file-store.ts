@@ -31,12 +31,10 @@ export function createFakeFileStore(): FakeFileStore {
   }
 
   function appendToFile(path: string, bytes: Uint8Array): void {
-    const existingBytes = contents.get(path) ?? new Uint8Array();
+    const existingBytes = contents.get(path);
     const writtenBytes = bytes.subarray(0, freeBytes);
-    const joinedBytes = new Uint8Array(existingBytes.length + writtenBytes.length);
-    joinedBytes.set(existingBytes);
-    joinedBytes.set(writtenBytes, existingBytes.length);
-    contents.set(path, joinedBytes);
+    // A new file shares the caller's memory, so that tests can fill a quota without copying it.
+    contents.set(path, existingBytes ? Buffer.concat([existingBytes, writtenBytes]) : writtenBytes);
     freeBytes -= writtenBytes.length;
     if (writtenBytes.length < bytes.length) throw new Error(`ENOSPC: no space for path=${path}`);
   }
@@ -53,7 +51,7 @@ export function createFakeFileStore(): FakeFileStore {
       [...contents]
         .filter(([path]) => posix.dirname(path) === directory)
         .map(([path, bytes]) => ({ path, sizeBytes: bytes.length })),
-    readBytes: async (path) => readFile(path).slice(),
+    readBytes: async (path) => new Uint8Array(readFile(path)),
     async writeBytes(path, bytes) {
       deleteFile(path);
       appendToFile(path, bytes);

@@ -15,11 +15,12 @@ export interface FaultInjector {
   hasFaultBegun(): boolean;
 }
 
-const READ_ONLY_SQL_PATTERN = /^\s*(SELECT|BEGIN|ROLLBACK|PRAGMA (?!user_version =))/;
+const READ_ONLY_SQL_PATTERN = /^\s*(SELECT|BEGIN|COMMIT|ROLLBACK|PRAGMA (?!user_version =))/;
 
 export function createFaultInjector(database: FakeDatabase, files: FileStore): FaultInjector {
   let scheduledFault: Fault | null = null;
   let remainingStepCount = Infinity;
+  let hasTransactionWritten = false;
 
   async function runStep<Result>(
     needsSpace: boolean,
@@ -38,7 +39,9 @@ export function createFaultInjector(database: FakeDatabase, files: FileStore): F
   }
 
   function runSqlStep<Result>(sql: string, runOperation: () => Promise<Result>): Promise<Result> {
-    return runStep(!READ_ONLY_SQL_PATTERN.test(sql), runOperation);
+    const isWrite = !READ_ONLY_SQL_PATTERN.test(sql);
+    hasTransactionWritten = sql !== "BEGIN" && (hasTransactionWritten || isWrite);
+    return runStep(isWrite || (sql === "COMMIT" && hasTransactionWritten), runOperation);
   }
 
   function wrapWrite(writeBytes: FileStore["writeBytes"]): FileStore["writeBytes"] {

@@ -20,6 +20,7 @@ export type RenditionSource = { pairId: number; sourceSessionIds: string[] };
 /** Generated audio. It does not count as usage, and its changes notify no subscriber. */
 export interface AudioCacheRepository {
   getEntry(key: string): Promise<AudioCacheEntry | null>;
+  listEntries(): Promise<AudioCacheEntry[]>;
   /** Replaces an entry with the same key. */
   saveEntry(audio: NewCachedAudio): Promise<AudioCacheEntry>;
   /**
@@ -32,6 +33,8 @@ export interface AudioCacheRepository {
   deleteEntriesBefore(dateKey: DateKey): Promise<void>;
   deleteEntriesByPrefix(keyPrefix: string): Promise<void>;
 }
+
+const SELECT_ENTRIES = "SELECT key, path, date_key AS dateKey, bytes FROM audio_cache";
 
 export function createAudioCacheRepository({
   database,
@@ -55,12 +58,12 @@ export function createAudioCacheRepository({
 
   return {
     async getEntry(key) {
-      const [entry] = await database.queryRows<AudioCacheEntry>(
-        "SELECT key, path, date_key AS dateKey, bytes FROM audio_cache WHERE key = ?",
-        [key],
-      );
+      const [entry] = await database.queryRows<AudioCacheEntry>(`${SELECT_ENTRIES} WHERE key = ?`, [
+        key,
+      ]);
       return entry ?? null;
     },
+    listEntries: () => database.queryRows(SELECT_ENTRIES),
     saveEntry: (audio) => writeEntry(audio, replaceEntry),
     saveRendition: (audio, source) =>
       writeEntry(audio, async (transaction, entry) => {

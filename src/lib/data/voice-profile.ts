@@ -24,6 +24,8 @@ export interface VoiceProfileRepository {
    * a source recording or reset the profile. An evicted source is accepted.
    */
   saveProfile(bytes: Uint8Array, sourceSessionIds: string[]): Promise<StoredVoiceProfile | null>;
+  /** Deletes only the profile, which the same recordings can build again. */
+  deleteProfile(): Promise<void>;
   /** Deletes the profile and its renditions. Only later recordings can feed a new one. */
   resetProfile(): Promise<void>;
 }
@@ -58,6 +60,12 @@ export function createVoiceProfileRepository({
       });
       if (profile !== null) notifyChange();
       return profile;
+    },
+    async deleteProfile() {
+      await fileTransactions.releaseFiles((transaction) =>
+        transaction.runStatement("DELETE FROM voice_profile"),
+      );
+      notifyChange();
     },
     async resetProfile() {
       await fileTransactions.releaseFiles((transaction) => excludeFromVoice(transaction, "TRUE"));
