@@ -121,11 +121,11 @@ export function createRecognition(dependencies: Dependencies): Recognition {
     },
     async setServerConsent(hasConsent) {
       const { checkAwaitingConsent } = store.getState();
+      // An agreement counts only once it is stored. A refusal ends the question regardless.
+      if (hasConsent) await settings.updateSettings({ serverRecognitionConsent: "granted" });
       store.setState({ checkAwaitingConsent: null });
-      await settings.updateSettings({
-        serverRecognitionConsent: hasConsent ? "granted" : "declined",
-      });
-      if (hasConsent && checkAwaitingConsent !== null) startCheck(checkAwaitingConsent);
+      if (!hasConsent) await settings.updateSettings({ serverRecognitionConsent: "declined" });
+      else if (checkAwaitingConsent !== null) startCheck(checkAwaitingConsent);
     },
     async downloadOfflineModel() {
       await recogniser.downloadOfflineModel();

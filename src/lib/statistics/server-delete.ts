@@ -7,13 +7,10 @@ import type { CollectorDependencies } from "./event-uploader";
  */
 const REPEAT_DELAY_MS = 120_000;
 
-/** "pending" means that the collector did not confirm, and that the delete will be retried. */
-export type DeleteOutcome = "deleted" | "pending";
-
 export interface ServerDelete {
-  requestDelete(): Promise<DeleteOutcome>;
+  requestDelete(): Promise<void>;
   /** Sends nothing unless a delete is pending. */
-  sendPendingDelete(): Promise<DeleteOutcome>;
+  sendPendingDelete(): Promise<void>;
 }
 
 export function createServerDelete({
@@ -21,21 +18,20 @@ export function createServerDelete({
   collector,
   runExclusively,
 }: CollectorDependencies): ServerDelete {
-  async function deleteAndRotateId(): Promise<DeleteOutcome> {
+  async function deleteAndRotateId(): Promise<void> {
     const { installId, isServerDeletePending, retiredInstallIds } = settings.store.getState();
-    if (!isServerDeletePending) return "deleted";
+    if (!isServerDeletePending) return;
     try {
       await collector.deleteRecords({ installId });
     } catch (error) {
       logInfo(`Server delete failed: ${String(error)}`);
-      return "pending";
+      return;
     }
     await settings.rotateInstallId({
       isServerDeletePending: false,
       retiredInstallIds: [...retiredInstallIds, installId],
     });
     scheduleRepeat(installId);
-    return "deleted";
   }
 
   async function repeatDelete(installId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { logRejection } from "@/src/lib/logger";
 import { createCollectorClient } from "./collector-client";
 import { createEventUploader } from "./event-uploader";
 import type { FailureCode, ScreenName } from "./schema";
-import { createServerDelete, type DeleteOutcome } from "./server-delete";
+import { createServerDelete } from "./server-delete";
 
 /** Without consent nothing is queued or reported, and the only request is a requested delete. */
 export interface Statistics {
@@ -18,7 +18,8 @@ export interface Statistics {
   /** Reports an error that an error boundary caught. */
   reportCrash(error: unknown): void;
   setConsent(hasConsent: boolean): Promise<void>;
-  deleteServerRecords(): Promise<DeleteOutcome>;
+  /** Until the collector confirms, `isServerDeletePending` stays set and the delete is retried. */
+  deleteServerRecords(): Promise<void>;
 }
 
 export type StatisticsDependencies = {

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import privacyPolicy from "@/content/privacy-policy.json";
+import { AppText } from "@/src/lib/components/app-text";
+import { Card } from "@/src/lib/components/card";
+import { StackHeader } from "@/src/lib/components/headers";
+import { Notice } from "@/src/lib/components/notice";
+import { Screen } from "@/src/lib/components/screen";
+import { useLanguage } from "@/src/lib/hooks/use-language";
+
+export default function PrivacyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { summary, sections } = privacyPolicy[useLanguage()];
+  return (
+    <Screen header={<StackHeader title={t("privacy.title")} />}>
+      <Notice icon="shield-lock-outline" message={summary} />
+      {sections.map(({ heading, paragraphs }) => (
+        <Card key={heading}>
+          <AppText role="heading" variant="heading">
+            {heading}
+          </AppText>
+          {paragraphs.map((paragraph) => (
+            <AppText key={paragraph} color="textMuted">
+              {paragraph}
+            </AppText>
+          ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+import { DownloadStep } from "@/src/lib/components/setup/download-step";
+import { WelcomeStep } from "@/src/lib/components/setup/welcome-step";
+import { useSettings } from "@/src/lib/hooks/use-settings";
+
+export default function SetupScreen(): ReactNode {
+  return useSettings().isSetupCompleted ? <DownloadStep /> : <WelcomeStep />;
+}

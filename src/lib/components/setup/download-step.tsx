@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/src/lib/components/app-text";
+import { Button } from "@/src/lib/components/button";
+import { navigateBack, StackHeader } from "@/src/lib/components/headers";
+import { Mascot, type MascotMood } from "@/src/lib/components/mascot";
+import { CellularSheet } from "@/src/lib/components/model/cellular-sheet";
+import { DownloadProgress } from "@/src/lib/components/model/download-progress";
+import { ModelAdvice } from "@/src/lib/components/model/model-advice";
+import { Notice } from "@/src/lib/components/notice";
+import { Screen } from "@/src/lib/components/screen";
+import { useServices } from "@/src/lib/contexts/services-context";
+import { useModelStatus } from "@/src/lib/hooks/use-model-status";
+import { SPACING } from "@/src/lib/theme";
+import type { ModelDownloadState } from "@/src/lib/voice/model-download-state";
+
+const MASCOT_MOODS: Record<ModelDownloadState["status"], MascotMood> = {
+  absent: "sleeping",
+  downloading: "singing",
+  paused: "sleeping",
+  failed: "puzzled",
+  ready: "cheering",
+};
+
+export function DownloadStep(): ReactNode {
+  const { t } = useTranslation();
+  const { status, title, message } = useModelStatus();
+  return (
+    <Screen header={<StackHeader title={t("model.title")} />} footer={<DownloadActions />}>
+      <View style={styles.status}>
+        <View style={styles.mascot}>
+          <Mascot mood={MASCOT_MOODS[status]} />
+        </View>
+        <AppText role="heading" aria-live="polite" variant="title" isCentered>
+          {title}
+        </AppText>
+        {status === "failed" ? (
+          <Notice tone="danger" message={message} />
+        ) : (
+          <AppText color="textMuted" isCentered>
+            {message}
+          </AppText>
+        )}
+        <DownloadProgress />
+      </View>
+      {status === "absent" && <ModelAdvice />}
+      <CellularSheet />
+    </Screen>
+  );
+}
+
+function DownloadActions(): ReactNode {
+  const { t } = useTranslation();
+  const { startDownload, pauseDownload, cancelDownload } = useServices().modelDownload;
+  const { status, isModelReady } = useModelStatus();
+
+  if (status === "ready") return <Button label={t("setup.continue")} onPress={navigateBack} />;
+  if (status === "downloading") {
+    return (
+      <>
+        <Button variant="secondary" icon="pause" label={t("model.pause")} onPress={pauseDownload} />
+        <Button variant="text" label={t("setup.lookAround")} onPress={navigateBack} />
+      </>
+    );
+  }
+  const labels = {
+    absent: t("model.download"),
+    paused: t("model.resume"),
+    failed: t("common.retry"),
+  };
+  return (
+    <>
+      <Button icon="download" label={labels[status]} onPress={startDownload} />
+      {isModelReady ? (
+        <Button variant="text" label={t("model.keepCurrent")} onPress={cancelDownload} />
+      ) : (
+        <Button variant="text" label={t("setup.later")} onPress={navigateBack} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg },
+  mascot: { alignItems: "center" },
+});

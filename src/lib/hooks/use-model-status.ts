@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useServices } from "@/src/lib/contexts/services-context";
+import { BYTES_PER_MEGABYTE } from "@/src/lib/data/eviction";
+import type { ModelDownloadState } from "@/src/lib/voice/model-download-state";
+import { REQUIRED_FREE_BYTES } from "@/src/lib/voice/model-download-transfer";
+
+type ModelStatus = ModelDownloadState & {
+  title: string;
+  message: string;
+  /** From 0 to 1. */
+  progress: number;
+  /** In whole megabytes, named as the translations interpolate them. */
+  sizes: Record<"sizeMB" | "receivedMB" | "remainingMB" | "requiredMB", number>;
+};
+
+/** The download's state, with the text and figures that describe it. */
+export function useModelStatus(): ModelStatus {
+  const { t } = useTranslation();
+  const { device, modelDownload } = useServices();
+  const state = useStore(modelDownload.store);
+  const { status, failure, receivedBytes } = state;
+  const { sizeBytes } = device.config.modelManifest;
+  const sizes = {
+    sizeMB: Math.round(sizeBytes / BYTES_PER_MEGABYTE),
+    receivedMB: Math.round(receivedBytes / BYTES_PER_MEGABYTE),
+    remainingMB: Math.round((sizeBytes - receivedBytes) / BYTES_PER_MEGABYTE),
+    requiredMB: Math.ceil((REQUIRED_FREE_BYTES - receivedBytes) / BYTES_PER_MEGABYTE),
+  };
+  const stage = status === "absent" && state.isUpdate ? "update" : status;
+  return {
+    ...state,
+    sizes,
+    progress: receivedBytes / sizeBytes,
+    title: t(`model.stages.${stage}.title`),
+    message:
+      stage === "failed"
+        ? t(`model.failures.${failure!}`, sizes)
+        : t(`model.stages.${stage}.message`),
+  };
+}
