@@ -1,4 +1,8 @@
 import type { TimeSpan } from "@/src/lib/analysis/pcm";
+import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
+
+/** The interval between the values of a contour in `ReferenceProsody.pitchContoursHz`. */
+export const CONTOUR_STEP_SECONDS = 0.05;
 
 export type PairSide = "A" | "B";
 
@@ -37,6 +41,8 @@ export type SentenceWord = {
   syllableCount: number;
   isStressed: boolean;
   hasBreakAfter: boolean;
+  /** Whether this is one of the two words of the sentence's pair. */
+  isPairWord: boolean;
 };
 
 export type FinalTone = "rise" | "fall";
@@ -45,7 +51,13 @@ export type FinalTone = "rise" | "fall";
 export type ReferenceProsody = {
   durationSeconds: number;
   words: TimeSpan[];
+  syllableStartSeconds: number[];
   pauses: (TimeSpan & { afterWordIndex: number })[];
+  /**
+   * Whole Hz, one value each `CONTOUR_STEP_SECONDS` from 0; 0 is unvoiced. The first contour is the
+   * native audio's. The others are acceptable readings by other voices at the same timing.
+   */
+  pitchContoursHz: number[][];
 };
 
 export type Sentence = {
@@ -57,6 +69,9 @@ export type Sentence = {
   translation: string;
   words: SentenceWord[];
   finalTone: FinalTone;
+  voice: VoiceName;
+  /** The model's frames for each token. They are stored so that every device has this timing. */
+  frameCounts: number[];
   referenceProsody: ReferenceProsody;
 };
 

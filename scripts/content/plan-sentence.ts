@@ -1,0 +1,50 @@
+import type { InferenceRuntime } from "@/src/lib/device/inference-runtime";
+import { PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
+import {
+  joinPhonemes,
+  READING_SPEED,
+  type SentencePlan,
+  type SentenceScript,
+} from "@/src/lib/voice/kokoro/sentence-tokens";
+import { runEncoder } from "@/src/lib/voice/model-graphs";
+import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
+
+// Counts of the model's 25 ms frames.
+/** With the silence that ends the word before it, this gives a pause of about 300 ms. */
+const BREAK_FRAME_COUNT = 9;
+/** The model puts the silence after a phrase into its last phoneme. The sound needs no more. */
+const MAX_PHRASE_END_FRAME_COUNT = 8;
+/** Inside a phrase, a longer last phoneme or separator would be a pause that nobody marked. */
+const MAX_WORD_END_FRAME_COUNT = 4;
+const STRESS_LENGTHENING_FRAME_COUNT = 1;
+
+/** Takes the durations that `voice` predicts, with pauses exactly where `script` marks them. */
+export async function planSentence(
+  runtime: InferenceRuntime,
+  script: SentenceScript,
+  voice: VoiceName,
+): Promise<SentencePlan> {
+  const phonemes = joinPhonemes(script);
+  const { frameCounts } = await runEncoder(runtime, { phonemes, voice, speed: READING_SPEED });
+  const limitFrameCount = (index: number, maximum: number): void => {
+    frameCounts[index] = Math.min(frameCounts[index], maximum);
+  };
+
+  let tokenIndex = 1;
+  script.words.forEach((word, wordIndex) => {
+    if (word.isStressed) {
+      const stressIndex = tokenIndex + word.phonemes.indexOf(PRIMARY_STRESS);
+      frameCounts[stressIndex] += STRESS_LENGTHENING_FRAME_COUNT;
+    }
+    // The model fades out at a fixed distance from the end, so a shorter end would lose a syllable.
+    if (wordIndex === script.words.length - 1) return;
+    tokenIndex += word.phonemes.length;
+    limitFrameCount(
+      tokenIndex - 1,
+      word.hasBreakAfter ? MAX_PHRASE_END_FRAME_COUNT : MAX_WORD_END_FRAME_COUNT,
+    );
+    if (word.hasBreakAfter) frameCounts[tokenIndex++] = BREAK_FRAME_COUNT;
+    limitFrameCount(tokenIndex++, MAX_WORD_END_FRAME_COUNT);
+  });
+  return { ...script, voice, frameCounts };
+}

@@ -1,0 +1,74 @@
+import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import type { Sentence } from "@/src/lib/content/types";
+import type { InferenceRuntime } from "@/src/lib/device/inference-runtime";
+import type { ConversionSource } from "../conversion/convert-voice";
+import { runEncoder, type EncoderOutput } from "../model-graphs";
+import { decodeClip, getTimbre, silenceToken, sliceFrames } from "./acoustic-frames";
+import { editIntonation } from "./edit-intonation";
+import {
+  BREAK_SYMBOL,
+  getClipRange,
+  joinPhonemes,
+  locatePhonemes,
+  READING_SPEED,
+  type SentencePlan,
+} from "./sentence-tokens";
+
+/** Returns the decoder's input for `plan`, with its breaks, stress and final tone edited in. */
+export async function encodeSentence(
+  runtime: InferenceRuntime,
+  plan: SentencePlan,
+  signal?: AbortSignal,
+): Promise<Omit<EncoderOutput, "frameCounts">> {
+  const phonemes = joinPhonemes(plan);
+  const input = {
+    phonemes,
+    voice: plan.voice,
+    speed: READING_SPEED,
+    frameCountOverrides: plan.frameCounts,
+  };
+  const encoded = await runEncoder(runtime, input, signal);
+  Array.from(phonemes).forEach((symbol, index) => {
+    if (symbol === BREAK_SYMBOL) silenceToken(encoded, index + 1);
+  });
+  const { frameCounts, timbres } = encoded;
+  const frames = sliceFrames(encoded, getClipRange(frameCounts, 1));
+  return { ...frames, f0Hz: editIntonation(frames.f0Hz, { ...plan, frameCounts }), timbres };
+}
+
+export async function synthesizeSentence(
+  runtime: InferenceRuntime,
+  plan: SentencePlan,
+  signal?: AbortSignal,
+): Promise<PcmAudio> {
+  const encoded = await encodeSentence(runtime, plan, signal);
+  return decodeClip(
+    runtime,
+    { ...encoded, timbre: getTimbre(encoded.timbres, plan.voice) },
+    { signal },
+  );
+}
+
+/** Encodes `sentence` so that it can be decoded with another pitch and timbre at the same timing. */
+export async function createConversionSource(
+  runtime: InferenceRuntime,
+  sentence: Sentence,
+  signal?: AbortSignal,
+): Promise<ConversionSource> {
+  const { timbres, ...frames } = await encodeSentence(runtime, sentence, signal);
+  const phonemes = locatePhonemes(sentence).flatMap((spans, wordIndex) => {
+    const word = sentence.referenceProsody.words[wordIndex];
+    return spans.map(({ symbol, startSeconds, endSeconds }, index) => ({
+      symbol,
+      startSeconds: index === 0 ? word.startSeconds : startSeconds,
+      endSeconds: index === spans.length - 1 ? word.endSeconds : endSeconds,
+      isInPairWord: sentence.words[wordIndex].isPairWord,
+    }));
+  });
+  return {
+    pitchHz: frames.f0Hz,
+    timbres,
+    phonemes,
+    decode: (f0Hz, timbre) => decodeClip(runtime, { ...frames, f0Hz, timbre }, { signal }),
+  };
+}
