@@ -53,6 +53,9 @@ export type ChoiceTrial = {
   correct: boolean;
 };
 
+/** In display order. */
+export const SCORE_NAMES: readonly (keyof Scores)[] = ["intonation", "rate", "phrasing"];
+
 export type NullableScores = Record<keyof Scores, number | null>;
 
 export function hasRecording(session: Session): session is RecordedSession {
