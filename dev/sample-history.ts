@@ -4,42 +4,55 @@ import type { Catalog } from "@/src/lib/content/catalog";
 import { addDaysToDateKey } from "@/src/lib/data/date-keys";
 import { openStorage, type Storage, type StorageDependencies } from "@/src/lib/data/storage";
 import type { Clock } from "@/src/lib/device/clock";
+import type { CalendarMark } from "@/src/lib/practice/calendar-month";
+import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening-trials";
 import { finishListeningReview } from "@/src/lib/practice/review-schedule";
 
-const TRIAL_COUNT = 5;
+/** Three readings of the sentence and one of each word. */
+export const SESSIONS_PER_DAY = 5;
 
 type Dependencies = StorageDependencies & { catalog: Catalog };
 
 /**
- * Stores `dayCount` days of practice that end yesterday, with a missed, an unfinished and a
+ * Stores `completedDayCount` days of practice that end yesterday, with a missed, an unfinished and a
  * review-only day now and then. Every recording is `wavBytes`. Call it before the app starts.
  */
 export async function fillSampleHistory(
   dependencies: Dependencies,
-  dayCount: number,
+  completedDayCount: number,
   wavBytes: Uint8Array,
 ): Promise<void> {
+  const { catalog } = dependencies;
   const todayKey = dependencies.clock.getDateKey();
   let dateKey = todayKey;
   const clock: Clock = { getDateKey: () => dateKey, getNow: () => new Date(`${dateKey}T21:00`) };
   const storage = await openStorage({ ...dependencies, clock });
 
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    dateKey = addDaysToDateKey(todayKey, dayIndex - dayCount);
-    if (dayIndex % 13 === 9) continue;
-    if (dayIndex % 11 === 5) {
-      await finishListeningReview(storage, dateKey, []);
-      continue;
-    }
-    await saveTrials(storage, dependencies.catalog, dayIndex);
-    if (dayIndex % 17 !== 7) await saveSessions(storage, dependencies.catalog, dayIndex, wavBytes);
+  const dayKinds = listDayKinds(completedDayCount);
+  for (const [dayIndex, kind] of dayKinds.entries()) {
+    dateKey = addDaysToDateKey(todayKey, dayIndex - dayKinds.length);
+    if (kind === "reviewed") await finishListeningReview(storage, dateKey, []);
+    if (kind === "started" || kind === "completed") await saveTrials(storage, catalog, dayIndex);
+    if (kind === "completed") await saveSessions(storage, catalog, dayIndex, wavBytes);
   }
+}
+
+/** Null is a missed day. */
+function listDayKinds(completedDayCount: number): (CalendarMark | null)[] {
+  const kinds: (CalendarMark | null)[] = [];
+  for (let index = 0; index < completedDayCount; index += 1) {
+    if (index % 13 === 9) kinds.push(null);
+    if (index % 11 === 5) kinds.push("reviewed");
+    if (index % 15 === 7) kinds.push("started");
+    kinds.push("completed");
+  }
+  return kinds;
 }
 
 async function saveTrials(storage: Storage, catalog: Catalog, dayIndex: number): Promise<void> {
   const { dateKey, pairId } = await storage.dayPlans.getOrCreateTodayPlan();
   const { wordA, wordB } = catalog.getPair(pairId);
-  for (let trialIndex = 0; trialIndex < TRIAL_COUNT; trialIndex += 1) {
+  for (let trialIndex = 0; trialIndex < DAILY_TRIAL_COUNT; trialIndex += 1) {
     const chosen = trialIndex < dayIndex % 3 ? wordB : wordA;
     await storage.listening.saveTrial({ source: "daily", pairId, dateKey, played: wordA, chosen });
   }

@@ -1,9 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { excludeFromBackup } from "@/modules/privacy";
-import type { FileStore } from "./file-store";
-
-/** Android's backup rules exclude this directory by name. */
-const PRIVATE_DIRECTORY_NAME = "private";
+import { PRIVATE_DIRECTORY_NAME, type FileStore } from "./file-store";
 
 export function createExpoFileStore(): FileStore {
   const root = new Directory(Paths.document, PRIVATE_DIRECTORY_NAME);

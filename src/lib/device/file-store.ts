@@ -1,3 +1,6 @@
+/** Android's backup rules exclude this directory by name. */
+export const PRIVATE_DIRECTORY_NAME = "private";
+
 export type FileEntry = { path: string; sizeBytes: number };
 
 /**
