@@ -19,7 +19,7 @@ export type PlaybackControls = {
 
 /** Plays files while the screen is visible, and keeps `preloadedPaths` ready to start at once. */
 export function usePlayback(preloadedPaths: (string | null | undefined)[] = []): PlaybackControls {
-  const { playback } = useServices();
+  const { playback, statistics } = useServices();
   const isFocused = useIsFocused();
   const playingPath = useStore(playback.store, (state) => state.playingPath);
   const [failedPath, setFailedPath] = useState<string | null>(null);
@@ -48,10 +48,13 @@ export function usePlayback(preloadedPaths: (string | null | undefined)[] = []):
       const { signal } = soundRef.current;
       setFailedPath(null);
       const outcome = await playback.playFile(path, { ...options, signal });
-      if (outcome === "failed") setFailedPath(path);
+      if (outcome === "failed") {
+        setFailedPath(path);
+        statistics.trackFailure("playback_failed");
+      }
       return outcome;
     },
-    [playback],
+    [playback, statistics],
   );
 
   const stopPlayback = useCallback(() => soundRef.current?.abort(), []);

@@ -1,17 +1,26 @@
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { TimeSpan } from "@/src/lib/analysis/pcm";
+import { decodeWav, encodeWav } from "@/src/lib/analysis/wav";
 import type { AppLifecycle } from "@/src/lib/device/app-lifecycle";
 import type { AudioOutput, PlayerOptions, PlayerOutcome } from "@/src/lib/device/audio-output";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { logError, logRejection } from "@/src/lib/logger";
+import { cutExcerpt } from "./excerpt";
 import { createPlayerPool } from "./player-pool";
 
 /** Shorter than the shortest word, so that the highlight skips none. */
 export const POSITION_INTERVAL_MS = 40;
 
+/** A timed pause would end late and with a click, so a span is played from a file of its own. */
+const EXCERPT_PATH = "playback/excerpt.wav";
+
+/** Keeps the position inside a span's last word, which ends exactly where the next word starts. */
+const SPAN_END_MARGIN_SECONDS = 0.001;
+
 export type PlaybackOutcome = PlayerOutcome | "failed";
 
-export type PlaybackOptions = Partial<PlayerOptions>;
+export type PlaybackOptions = Partial<PlayerOptions & TimeSpan>;
 
 export type PlaybackState = { playingPath: string | null; positionSeconds: number };
 
@@ -46,10 +55,15 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
     logRejection("Preloading audio failed", runExclusively(updatePool));
   }
 
-  async function runPlayer(path: string, options: PlayerOptions): Promise<PlayerOutcome> {
+  async function runPlayer(
+    path: string,
+    options: PlayerOptions,
+    mapPosition = (seconds: number): number => seconds,
+  ): Promise<PlayerOutcome> {
+    if (options.signal.aborted) return "stopped";
     const player = pool.getPlayer(path);
     const positionTimer = setInterval(
-      () => store.setState({ positionSeconds: player.getPositionSeconds() }),
+      () => store.setState({ positionSeconds: mapPosition(player.getPositionSeconds()) }),
       POSITION_INTERVAL_MS,
     );
     let isReusable = false;
@@ -64,6 +78,25 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
     }
   }
 
+  async function playSpan(path: string, options: PlayerOptions & TimeSpan): Promise<PlayerOutcome> {
+    if (options.signal.aborted) return "stopped";
+    const excerpt = cutExcerpt(decodeWav(await files.readBytes(path)), options);
+    try {
+      await files.writeBytes(EXCERPT_PATH, encodeWav(excerpt));
+      return await runPlayer(EXCERPT_PATH, { ...options, startSeconds: 0 }, (seconds) =>
+        Math.min(options.startSeconds + seconds, options.endSeconds - SPAN_END_MARGIN_SECONDS),
+      );
+    } finally {
+      await files.deleteFile(EXCERPT_PATH);
+    }
+  }
+
+  // A kill during playback leaves the excerpt behind.
+  logRejection(
+    "Deleting the excerpt failed",
+    runExclusively(() => files.deleteFile(EXCERPT_PATH)),
+  );
+
   appLifecycle.subscribe((state) => {
     isAppActive = state === "active";
     if (!isAppActive) currentSound.abort();
@@ -73,18 +106,19 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
   return {
     store,
 
-    async playFile(path, { startSeconds = 0, rate = 1, signal } = {}) {
+    async playFile(path, { startSeconds = 0, endSeconds, rate = 1, signal } = {}) {
       if (suspensionCount > 0 || !isAppActive || signal?.aborted) return "stopped";
       currentSound.abort();
       const sound = new AbortController();
       currentSound = sound;
       signal?.addEventListener("abort", () => sound.abort());
       store.setState({ playingPath: path, positionSeconds: startSeconds });
+      const options = { startSeconds, rate, signal: sound.signal };
       try {
-        return await runExclusively(async () =>
-          sound.signal.aborted
-            ? "stopped"
-            : runPlayer(path, { startSeconds, rate, signal: sound.signal }),
+        return await runExclusively(() =>
+          endSeconds === undefined
+            ? runPlayer(path, options)
+            : playSpan(path, { ...options, endSeconds }),
         );
       } catch (error) {
         logError("Playback failed", error);

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PracticeHeader } from "@/src/lib/components/practice-header";
+import { ControlButton, SpeedButton } from "@/src/lib/components/recording/control-button";
+import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
+import { LoopOption } from "@/src/lib/components/recording/playback-options";
+import {
+  AttemptNotices,
+  ClipNotice,
+  RecordingProblemCard,
+} from "@/src/lib/components/recording/recording-notices";
+import { RecordingPanel } from "@/src/lib/components/recording/recording-panel";
+import { SourceToggle } from "@/src/lib/components/recording/source-toggle";
+import { Screen } from "@/src/lib/components/screen";
+import { ArticulationTip } from "@/src/lib/components/words/articulation-tip";
+import { WordTabs } from "@/src/lib/components/words/word-tabs";
+import { getWordText } from "@/src/lib/content/catalog";
+import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
+import { useWordPractice } from "@/src/lib/hooks/use-word-practice";
+import { isRecorderActive } from "@/src/lib/practice/recorder";
+
+export default function WordsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { pair } = usePracticeDay();
+  const practice = useWordPractice();
+  const { side, attempt, comparison, status } = practice;
+  const isRecording = isRecorderActive(status);
+  const isRecorded = attempt?.notMeasuredCause === null;
+
+  const footer = (
+    <RecordingPanel
+      recorder={practice.recorder}
+      status={status}
+      hint={t("words.hint", { word: getWordText(pair, side) })}
+      variant={isRecorded ? "secondary" : "primary"}
+      onRecord={practice.startRecording}
+      leadingControl={<SpeedButton comparison={comparison} disabled={isRecording} />}
+      trailingControl={
+        <ControlButton
+          icon={side === "A" ? "arrow-right" : "check"}
+          label={t(side === "A" ? "words.next" : "words.finish")}
+          isFilled={isRecorded}
+          disabled={isRecording}
+          onPress={practice.advanceStep}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={<PracticeHeader step="words" />} footer={footer}>
+      <RecordingProblemCard status={status} onRetry={practice.startRecording} />
+      {attempt && !isRecording && status !== "no_sound" && <AttemptNotices attempt={attempt} />}
+      <ClipNotice clip={practice.clip} />
+      {comparison.hasFailed && <PlaybackFailureNotice />}
+      <WordTabs pair={pair} selectedSide={side} onSelect={practice.selectSide} />
+      <ArticulationTip pair={pair} side={side} />
+      <SourceToggle comparison={comparison} />
+      <View>
+        <LoopOption comparison={comparison} />
+      </View>
+    </Screen>
+  );
+}

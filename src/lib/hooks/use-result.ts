@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
+import { useServices } from "@/src/lib/contexts/services-context";
+import { isSaving, type Attempt } from "@/src/lib/practice/attempts";
+import type { Rendition } from "@/src/lib/voice/own-voice";
+import { useAutoplay } from "./use-autoplay";
+import { useClip } from "./use-clip";
+import { useComparison, type Comparison } from "./use-comparison";
+import { useRendition } from "./use-rendition";
+
+export type Result = {
+  comparison: Comparison;
+  /** Null unless the attempt is a reading. */
+  rendition: Rendition | null;
+  /** Whether the attempt is a measured reading of the whole sentence. */
+  isReading: boolean;
+  /** Returns to Sentence Practice, which starts recording. */
+  retryAttempt: () => void;
+  openWordPractice: () => void;
+};
+
+export function useResult(attempt: Attempt): Result {
+  const { attempts } = useServices();
+  const { plan, sentence } = usePracticeDay();
+  const isReading = attempt.feedback?.sentenceMatch === "same";
+  const nativePath = useClip({ kind: "sentence", sentence }).path;
+  const storedRendition = useRendition(sentence);
+  const rendition = isReading ? anticipateProfile(storedRendition, attempt) : null;
+  const ownVoicePath = getOwnVoicePath(rendition, nativePath);
+  // A source can continue at another's word only if all of them have word times.
+  const words = attempt.feedback ? sentence.referenceProsody.words : [];
+
+  const comparison = useComparison({
+    native: { path: nativePath, words },
+    recording: {
+      path: attempt.session?.recordingPath ?? null,
+      words: attempt.feedback?.words ?? [],
+    },
+    ...(isReading && { ownVoice: { path: ownVoicePath, words } }),
+  });
+
+  useAutoplay(ownVoicePath, () => {
+    if (!comparison.hasPlayed) comparison.playSource("ownVoice");
+  });
+
+  function retryAttempt(): void {
+    attempts.requestRetry();
+    router.dismissTo(`/practice/${plan.dateKey}/sentence`);
+  }
+
+  const openWordPractice = (): void => router.navigate(`/practice/${plan.dateKey}/words`);
+
+  return { comparison, rendition, isReading, retryAttempt, openWordPractice };
+}
+
+/** The first reading creates the profile as soon as it is saved. */
+function anticipateProfile(rendition: Rendition, attempt: Attempt): Rendition {
+  return rendition.status === "no_profile" && isSaving(attempt)
+    ? { status: "preparing", progress: 0 }
+    : rendition;
+}
+
+function getOwnVoicePath(rendition: Rendition | null, nativePath: string | null): string | null {
+  if (rendition?.status === "ready") return rendition.path;
+  return rendition?.status === "failed" ? nativePath : null;
+}

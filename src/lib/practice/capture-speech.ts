@@ -1,0 +1,60 @@
+import type { InputProgress, RecordingAnalyzer } from "@/src/lib/analysis/types";
+import type { Microphone } from "@/src/lib/device/microphone";
+
+export const MAX_RECORDING_SECONDS = 15;
+
+/** The automatic stop: this much silence after speech, or this long without any speech. */
+const END_OF_SPEECH_SECONDS = 2;
+const NO_SPEECH_SECONDS = 5;
+
+/** A call or a route change ends the buffers without an event. Bluetooth starts within 1 s. */
+export const STALL_TIMEOUT_MS = 2000;
+
+type CaptureOptions = {
+  microphone: Microphone;
+  analyzer: RecordingAnalyzer;
+  isAutomaticStopOn: boolean;
+  /** Not yet aborted. Aborting it ends the capture. */
+  signal: AbortSignal;
+  onProgress: (progress: InputProgress) => void;
+};
+
+type CaptureOutcome = "ended" | "stalled";
+
+/** Feeds the microphone to `analyzer`. The stream is closed by the time this settles. */
+export async function captureSpeech(options: CaptureOptions): Promise<CaptureOutcome> {
+  const { microphone, analyzer, isAutomaticStopOn, signal, onProgress } = options;
+  let endCapture: (outcome: CaptureOutcome) => void;
+  const completion = new Promise<CaptureOutcome>((resolve) => (endCapture = resolve));
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasReachedEnd = false;
+
+  function restartStallTimer(): void {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(() => endCapture("stalled"), STALL_TIMEOUT_MS);
+  }
+
+  signal.addEventListener("abort", () => endCapture("ended"));
+  const stream = await microphone.openStream((buffer) => {
+    if (hasReachedEnd || signal.aborted) return;
+    restartStallTimer();
+    const progress = analyzer.appendBuffer(buffer);
+    onProgress(progress);
+    hasReachedEnd = shouldStop(progress, isAutomaticStopOn);
+    if (hasReachedEnd) endCapture("ended");
+  });
+  restartStallTimer();
+
+  const outcome = await completion;
+  clearTimeout(stallTimer);
+  stream.close();
+  return outcome;
+}
+
+function shouldStop(progress: InputProgress, isAutomaticStopOn: boolean): boolean {
+  if (progress.durationSeconds >= MAX_RECORDING_SECONDS) return true;
+  if (!isAutomaticStopOn) return false;
+  return progress.hasSpeechStarted
+    ? progress.trailingSilenceSeconds >= END_OF_SPEECH_SECONDS
+    : progress.durationSeconds >= NO_SPEECH_SECONDS;
+}
