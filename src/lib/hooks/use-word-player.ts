@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useStore } from "zustand";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { logError, logRejection } from "@/src/lib/logger";
 import { getUtteranceId } from "@/src/lib/voice/audio-library";
 import type { Utterance } from "@/src/lib/voice/synth";
+import { useModelReady } from "./use-model-ready";
 import { usePlayback } from "./use-playback";
 
-export type WordStatus = "idle" | "generating" | "playing";
+/** Clips have no silent ends, so two words need a gap to be heard as two. */
+const WORD_GAP_MS = 400;
+
+type WordStatus = "idle" | "generating" | "playing";
 export type WordPlayerFailure = "model_missing" | "generation_failed" | "playback_failed";
 
 export type WordPlayer = {
@@ -21,8 +24,8 @@ type ActiveWord = { utteranceId: string; status: WordStatus };
 
 /** Plays native words on demand. `prefetchedUtterances` are generated before the first tap. */
 export function useWordPlayer(prefetchedUtterances: Utterance[] = []): WordPlayer {
-  const { audioLibrary, modelDownload } = useServices();
-  const isModelReady = useStore(modelDownload.store, (state) => state.isModelReady);
+  const { audioLibrary } = useServices();
+  const isModelReady = useModelReady();
   const { playFile, stopPlayback } = usePlayback();
   const [activeWord, setActiveWord] = useState<ActiveWord | null>(null);
   const [failure, setFailure] = useState<WordPlayerFailure | null>(null);
@@ -34,7 +37,9 @@ export function useWordPlayer(prefetchedUtterances: Utterance[] = []): WordPlaye
     signal: AbortSignal,
   ): Promise<WordPlayerFailure | null> {
     if (!isModelReady) return "model_missing";
-    for (const utterance of utterances) {
+    for (const [index, utterance] of utterances.entries()) {
+      if (index > 0) await new Promise<void>((resolve) => setTimeout(resolve, WORD_GAP_MS));
+      if (signal.aborted) break;
       const utteranceId = getUtteranceId(utterance);
       if (!audioLibrary.peekClip(utterance)) setActiveWord({ utteranceId, status: "generating" });
       const { path } = await audioLibrary.getClip(utterance);

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "@/src/lib/components/list-row";
 import { ListSection } from "@/src/lib/components/list-section";
+import { formatPair } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
 
 /** The pairs that train a sound, in course order. */
@@ -12,12 +13,12 @@ export function SoundPairs({ soundId }: { soundId: string }): ReactNode {
   return (
     <ListSection title={t("sounds.pairsTitle")}>
       {pairs.length === 0 && <ListRow title={t("sounds.noPairs")} color="textMuted" />}
-      {pairs.map(({ id, order, wordA, wordB, words }) => (
+      {pairs.map((pair) => (
         <ListRow
-          key={id}
-          title={`${wordA} / ${wordB}`}
-          detail={`${t("common.day", { dayNumber: order })} · ${words.A.meaning} / ${words.B.meaning}`}
-          onPress={() => router.push(`/compare/${id}`)}
+          key={pair.id}
+          title={formatPair(pair)}
+          detail={`${t("common.day", { dayNumber: pair.order })} · ${pair.words.A.meaning} / ${pair.words.B.meaning}`}
+          onPress={() => router.push(`/compare/${pair.id}`)}
         />
       ))}
     </ListSection>

@@ -6,7 +6,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Touchable } from "@/src/lib/components/touchable";
 import type { Sound } from "@/src/lib/content/types";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useLanguage } from "@/src/lib/hooks/use-language";
+import { useSoundTip } from "@/src/lib/hooks/use-sound-tip";
 import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
 import { MIN_TARGET_SIZE, RADIUS, SPACING, TONE_COLORS } from "@/src/lib/theme";
 import { PlayWordButton } from "./play-buttons";
@@ -15,7 +15,7 @@ import { PlayWordButton } from "./play-buttons";
 export function SoundSummary({ sound }: { sound: Sound }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const tip = useTip(sound);
+  const tip = useSoundTip(sound);
   const { foreground, background } = TONE_COLORS[sound.isAbsentInKorean ? "accent" : "neutral"];
   return (
     <View style={styles.summary}>
@@ -42,7 +42,7 @@ export function SoundSummary({ sound }: { sound: Sound }): ReactNode {
 /** Opens the sound's page, or plays its example. */
 export function SoundRow({ sound, player }: { sound: Sound; player: WordPlayer }): ReactNode {
   const { t } = useTranslation();
-  const tip = useTip(sound);
+  const tip = useSoundTip(sound);
   const labelParts = [
     t("sounds.soundName", { ipa: sound.ipa, word: sound.exampleWord }),
     sound.isAbsentInKorean && t("sounds.absentInKorean"),
@@ -67,10 +67,6 @@ export function SoundRow({ sound, player }: { sound: Sound; player: WordPlayer }
       </View>
     </View>
   );
-}
-
-function useTip(sound: Sound): string {
-  return useLanguage() === "ko" ? sound.tipKo : sound.tip;
 }
 
 const styles = StyleSheet.create({
