@@ -3,6 +3,7 @@ import pLimit from "p-limit";
 import { readGraphBytes } from "@/scripts/model/container";
 import {
   InferenceError,
+  throwIfCancelled,
   type GraphName,
   type InferenceRuntime,
   type TensorMap,
@@ -16,16 +17,22 @@ export function createNodeRuntime(modelPath: string, threadCount: number): Infer
   const sessions = new Map<GraphName, InferenceSession>();
   const runExclusively = pLimit(1);
 
+  async function loadAndRunGraph(graph: GraphName, inputs: TensorMap): Promise<TensorMap> {
+    const session = sessions.get(graph) ?? (await loadSession(modelPath, graph, threadCount));
+    sessions.set(graph, session);
+    return runSession(session, inputs);
+  }
+
   return {
     runGraph: (graph, inputs, signal) =>
       runExclusively(async () => {
-        throwIfAborted(signal);
-        const session = sessions.get(graph) ?? (await loadSession(modelPath, graph, threadCount));
-        sessions.set(graph, session);
-        const outputs = await runSession(session, inputs).catch((error: Error) => {
-          throw new InferenceError("run_failed", error.message);
+        throwIfCancelled(signal);
+        const outputs = await loadAndRunGraph(graph, inputs).catch((error: Error) => {
+          throw error instanceof InferenceError
+            ? error
+            : new InferenceError("run_failed", error.message);
         });
-        throwIfAborted(signal);
+        throwIfCancelled(signal);
         return outputs;
       }),
     releaseSessions: () =>
@@ -55,17 +62,16 @@ async function loadSession(
   threadCount: number,
 ): Promise<InferenceSession> {
   const graphBytes = await readGraphBytes(modelPath, graph);
-  // The options of modules/synth/cpp/ModelRunner.cpp, which gives the reason for each.
-  return InferenceSession.create(graphBytes, {
-    intraOpNumThreads: threadCount,
-    graphOptimizationLevel: "disabled",
-    enableMemPattern: false,
-    extra: { session: { intra_op: { allow_spinning: "0" } } },
-  }).catch((error: Error) => {
-    throw new InferenceError("run_failed", error.message);
-  });
-}
-
-function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new InferenceError("cancelled", "The run was cancelled");
+  try {
+    // The options of modules/synth/cpp/ModelRunner.cpp, which gives the reason for each.
+    return await InferenceSession.create(graphBytes, {
+      intraOpNumThreads: threadCount,
+      graphOptimizationLevel: "disabled",
+      enableMemPattern: false,
+      extra: { "session.intra_op.allow_spinning": "0", "mlas.disable_kleidiai": "1" },
+    });
+  } finally {
+    // Frees up to 108 MB before the first run, instead of at some later garbage collection.
+    graphBytes.buffer.resize(0);
+  }
 }

@@ -15,18 +15,22 @@ export function packGraphs({ encoder, decoder }: Record<GraphName, Uint8Array>):
   return Buffer.concat([MAGIC, encodeEntry(encoder), encodeEntry(decoder), encoder, decoder]);
 }
 
-/** Returns the verified ONNX bytes of `graph`. Rejects with an InferenceError. */
-export async function readGraphBytes(modelPath: string, graph: GraphName): Promise<Buffer> {
+/** Returns the verified ONNX bytes of `graph` in a resizable buffer. Rejects with an InferenceError. */
+export async function readGraphBytes(
+  modelPath: string,
+  graph: GraphName,
+): Promise<Uint8Array<ArrayBuffer>> {
   const file = await open(modelPath).catch((error: Error) => {
     throw new InferenceError("model_missing", error.message);
   });
   try {
     const { offset, length, checksum } = (await readSections(file))[graph];
-    const { buffer } = await file.read({ buffer: Buffer.alloc(length), position: offset });
-    if (crc32(buffer) !== checksum) {
+    const bytes = new Uint8Array(new ArrayBuffer(length, { maxByteLength: length }));
+    await file.read(bytes, 0, length, offset);
+    if (crc32(bytes) !== checksum) {
       throw new InferenceError("model_corrupt", `The ${graph} graph fails its CRC-32 check`);
     }
-    return buffer;
+    return bytes;
   } finally {
     await file.close();
   }

@@ -25,3 +25,7 @@ export interface InferenceRuntime {
   /** Frees the loaded graphs. The next `runGraph` reads the model file again. */
   releaseSessions(): Promise<void>;
 }
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new InferenceError("cancelled", "The run was cancelled");
+}
