@@ -15,6 +15,8 @@ export interface FaultInjector {
   hasFaultBegun(): boolean;
 }
 
+export class InjectedFaultError extends Error {}
+
 const READ_ONLY_SQL_PATTERN = /^\s*(SELECT|BEGIN|COMMIT|ROLLBACK|PRAGMA (?!user_version =))/;
 
 export function createFaultInjector(database: FakeDatabase, files: FileStore): FaultInjector {
@@ -35,7 +37,7 @@ export function createFaultInjector(database: FakeDatabase, files: FileStore): F
       if (isKilled) database.discardOpenTransaction();
       await runPartially?.();
     }
-    throw new Error(`Injected fault: ${scheduledFault}`);
+    throw new InjectedFaultError(`Injected fault: ${scheduledFault}`);
   }
 
   function runSqlStep<Result>(sql: string, runOperation: () => Promise<Result>): Promise<Result> {

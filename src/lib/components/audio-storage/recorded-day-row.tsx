@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ListRow } from "@/src/lib/components/list-row";
 import { ListSection } from "@/src/lib/components/list-section";
+import { formatPair } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { DaySummary } from "@/src/lib/data/progress";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
@@ -19,7 +20,7 @@ export function RecordedDayRow({ day, onDelete }: Props): ReactNode {
   return (
     <ListSection>
       <ListRow
-        title={`${pair.wordA} / ${pair.wordB}`}
+        title={formatPair(pair)}
         detail={`${date} · ${recordingCount} · ${formatMegabytes(day.recordingBytes)}`}
         trailing={
           <IconButton

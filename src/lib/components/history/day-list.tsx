@@ -6,6 +6,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
+import { formatPair } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { DaySummary } from "@/src/lib/data/progress";
 import { SCORE_NAMES } from "@/src/lib/data/records";
@@ -32,7 +33,7 @@ function DayRow({ day, date }: { day: DaySummary; date: string }): ReactNode {
   const { t } = useTranslation();
   const { dateKey, dayNumber, bestScores } = day;
   const pair = useServices().catalog.getPair(day.pairId);
-  const title = `${pair.wordA} / ${pair.wordB}`;
+  const title = formatPair(pair);
   const details = [
     t("common.day", { dayNumber }),
     date,

@@ -5,6 +5,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { SectionTitle } from "@/src/lib/components/list-section";
 import { Notice } from "@/src/lib/components/notice";
+import { formatPair } from "@/src/lib/content/catalog";
 import type { DaySummary } from "@/src/lib/data/progress";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import type { DayReview } from "@/src/lib/practice/day-review";
@@ -30,7 +31,7 @@ export function DayReviewContent({
           <AppText variant="label" color="textMuted">
             {formatDate(day.dateKey)}
           </AppText>
-          <AppText variant="title">{`${pair.wordA} / ${pair.wordB}`}</AppText>
+          <AppText variant="title">{formatPair(pair)}</AppText>
         </View>
         <View>
           <AppText accessibilityLanguage="en-US">{sentence.text}</AppText>
