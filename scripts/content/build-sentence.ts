@@ -3,15 +3,10 @@ import type { PcmAudio } from "@/src/lib/analysis/pcm";
 import { trackPitch } from "@/src/lib/analysis/track-pitch";
 import { CONTOUR_STEP_SECONDS, type Sentence } from "@/src/lib/content/types";
 import { encodeSentence, synthesizeSentence } from "@/src/lib/voice/kokoro/sentence-audio";
-import {
-  CONTOUR_VALUE_SECONDS,
-  type SentencePlan,
-  type SentenceScript,
-} from "@/src/lib/voice/kokoro/sentence-tokens";
+import { CONTOUR_VALUE_SECONDS, type SentencePlan } from "@/src/lib/voice/kokoro/sentence-tokens";
 import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
 import { measureTiming } from "./measure-timing";
-import { planSentence } from "./plan-sentence";
-import { getDisplayText } from "./sentence-markup";
+import { planFrameCounts } from "./plan-frames";
 
 /** This voice keeps the vowels furthest apart, and follows an edited pitch without creak. */
 export const DEFAULT_VOICE: VoiceName = "af_sarah";
@@ -24,29 +19,31 @@ const MIN_PITCH_HZ = 65;
 /** The interval between the values of `trackPitch`. */
 const PITCH_STEP_SECONDS = 0.01;
 
-export type SpokenSentence = Omit<Sentence, "id" | "pairId" | "kind" | "translation">;
+/** The fields of a sentence that need no model. */
+export type SentenceDraft = Omit<Sentence, "frameCounts" | "referenceProsody">;
 
-/** Synthesizes `script`, and measures its reference prosody on that same audio. */
-export async function buildSentence(
-  script: SentenceScript,
-  voice: VoiceName = DEFAULT_VOICE,
-): Promise<{ sentence: SpokenSentence; audio: PcmAudio }> {
-  const plan = await planSentence(cachedRuntime, script, voice);
+/** A sentence with its native audio. */
+export type NativeReference = { sentence: Sentence; audio: PcmAudio };
+
+/** Synthesizes `draft`, and measures its reference prosody on that same audio. */
+export async function buildSentence(draft: SentenceDraft): Promise<NativeReference> {
+  const plan = { ...draft, frameCounts: await planFrameCounts(draft, draft.voice) };
   const audio = await synthesizeSentence(cachedRuntime, plan);
   const referenceProsody = {
     ...measureTiming(plan, audio),
     pitchContoursHz: await getPitchContours(plan, audio),
   };
-  return { sentence: { text: getDisplayText(script), ...plan, referenceProsody }, audio };
+  return { sentence: { ...plan, referenceProsody }, audio };
 }
 
 async function getPitchContours(plan: SentencePlan, audio: PcmAudio): Promise<number[][]> {
+  const { words, finalTone } = plan;
   const nativeContour = sampleContour(trackPitch(audio), PITCH_STEP_SECONDS);
   // Each voice keeps its own silent ends, since it starts and stops speaking by their length.
   const frameCounts = [0, ...plan.frameCounts.slice(1, -3), 0, 0, 0];
   const otherContours = CONTOUR_VOICES.map(async (name) => {
     const voice = name === plan.voice ? DEFAULT_VOICE : name;
-    const { f0Hz } = await encodeSentence(cachedRuntime, { ...plan, voice, frameCounts });
+    const { f0Hz } = await encodeSentence(cachedRuntime, { words, finalTone, voice, frameCounts });
     const contour = sampleContour(f0Hz, CONTOUR_VALUE_SECONDS);
     // The encoder continues F0 through voiceless sounds, so the audio decides what is voiced.
     return nativeContour.map((nativeHz, index) =>

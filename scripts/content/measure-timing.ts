@@ -41,7 +41,7 @@ export function measureTiming(plan: SentencePlan, audio: PcmAudio): SentenceTimi
       .sort(
         (first, second) => measureOverlap(second, breakSpan) - measureOverlap(first, breakSpan),
       );
-    if (pause === undefined) throw new Error(`the audio does not pause after "${word.text}"`);
+    if (pause === undefined) throw new Error(`the audio does not pause after word ${index + 1}`);
     words[index].endSeconds = pause.startSeconds;
     words[index + 1].startSeconds = pause.endSeconds;
     return [{ ...pause, afterWordIndex: index }];

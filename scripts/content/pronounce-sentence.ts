@@ -1,17 +1,18 @@
-import type { SentenceWord } from "@/src/lib/content/types";
+import type { Sentence, SentenceWord } from "@/src/lib/content/types";
 import { countSyllables, isStressMark, isVowel } from "@/src/lib/voice/kokoro/alphabet";
-import type { SentenceScript } from "@/src/lib/voice/kokoro/sentence-tokens";
 import { convertIpa } from "./model-phonemes";
 import { pronounceWord } from "./pronounce-word";
 import type { MarkedSentence, MarkedWord } from "./sentence-markup";
 import { spellOutText } from "./spell-out";
 import { getWeakForm, type FollowingSound } from "./weak-forms";
 
+export type PronouncedSentence = Pick<Sentence, "text" | "words" | "finalTone">;
+
 /** `pairIpa` maps each lower-case word of the sentence's pair to its IPA. */
 export async function pronounceSentence(
   { words: markedWords, finalTone }: MarkedSentence,
   pairIpa: ReadonlyMap<string, string> = new Map(),
-): Promise<SentenceScript> {
+): Promise<PronouncedSentence> {
   const words: SentenceWord[] = [];
   // Backwards, because a weak form depends on the sound that follows it.
   for (const word of markedWords.toReversed()) {
@@ -32,7 +33,7 @@ export async function pronounceSentence(
       isPairWord: pairIpa.has(spelling),
     });
   }
-  return { words, finalTone };
+  return { text: words.map((word) => word.text).join(" "), words, finalTone };
 }
 
 function getFollowingSound(word: MarkedWord, nextWord: SentenceWord | undefined): FollowingSound {

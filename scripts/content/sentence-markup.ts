@@ -26,10 +26,6 @@ export function hasMarkup(text: string): boolean {
   return /[*|{}↘↗]/.test(text);
 }
 
-export function getDisplayText({ words }: { words: { text: string }[] }): string {
-  return words.map((word) => word.text).join(" ");
-}
-
 /**
  * Parses the source format: `Once you *live{lɪv}* here, | you never *leave*. ↘`. The closing arrow
  * is required unless `defaultTone` is given.

@@ -14,8 +14,19 @@ export type PairWord = {
   phonemes: string;
 };
 
+/** Changes that make a word clearer in a voice that blurs it with the other word of its pair. */
+export type WordRepair = {
+  /** Frames added to the stressed vowel, or removed if negative. `frameCounts` includes them. */
+  vowelFrameOffset?: number;
+  /** Moves the word's features away from the other word's, by this share of their difference. */
+  contrastGain?: number;
+};
+
+/** `frameCounts` covers the word's carrier phrase too. */
+export type WordRendering = WordRepair & { frameCounts: number[] };
+
 /** A voice in which the two words of a pair were verified. */
-export type PairVoice = { name: string };
+export type PairVoice = { name: VoiceName } & Record<PairSide, WordRendering>;
 
 export type Pair = {
   id: number;
@@ -72,6 +83,11 @@ export type Sentence = {
   voice: VoiceName;
   /** The model's frames for each token. They are stored so that every device has this timing. */
   frameCounts: number[];
+  /**
+   * Present where the voice blurs the pair's words. The features move away from those of `phonemes`,
+   * the model's input with the words exchanged, by `gain` times their difference.
+   */
+  contrast?: { phonemes: string; gain: number };
   referenceProsody: ReferenceProsody;
 };
 
@@ -83,6 +99,7 @@ export type Sound = {
   tip: string;
   tipKo: string;
   isAbsentInKorean: boolean;
+  example: WordRendering & { phonemes: string; voice: VoiceName };
 };
 
 export type ContentPack = {

@@ -34,6 +34,18 @@ export function silenceToken(encoded: EncoderOutput, tokenIndex: number): void {
   encoded.f0Hz.fill(0, startIndex, endIndex);
 }
 
+/** Moves `features` in place away from `otherFeatures`, by `gain` times their difference. */
+export function extrapolateFeatures(
+  features: Float32Array,
+  otherFeatures: Float32Array,
+  gain: number,
+): void {
+  const count = features.length;
+  for (let index = 0; index < count; index++) {
+    features[index] += gain * (features[index] - otherFeatures[index]);
+  }
+}
+
 export function sliceFrames(
   { features, f0Hz, energy }: AcousticFrames,
   { startFrame, endFrame }: FrameRange,

@@ -1,5 +1,5 @@
 import type { TimeSpan } from "@/src/lib/analysis/pcm";
-import type { Sentence } from "@/src/lib/content/types";
+import type { FinalTone, Sentence, SentenceWord } from "@/src/lib/content/types";
 import { CONTOUR_VALUES_PER_FRAME, MODEL_SAMPLE_RATE_HZ, SAMPLES_PER_FRAME } from "../model-graphs";
 import { isStressMark, PRIMARY_STRESS } from "./alphabet";
 
@@ -26,10 +26,13 @@ const TRAILING_FRAME_COUNT = 11;
 export type FrameRange = { startFrame: number; endFrame: number };
 
 /** What an author decides about a sentence. */
-export type SentenceScript = Pick<Sentence, "words" | "finalTone">;
+export type SentenceScript = {
+  words: Pick<SentenceWord, "phonemes" | "isStressed" | "hasBreakAfter">[];
+  finalTone: FinalTone;
+};
 
 /** Everything that determines the native audio of a sentence. */
-export type SentencePlan = SentenceScript & Pick<Sentence, "voice" | "frameCounts">;
+export type SentencePlan = SentenceScript & Pick<Sentence, "voice" | "frameCounts" | "contrast">;
 
 export type PhonemeSpan = TimeSpan & { symbol: string; hasPrimaryStress: boolean };
 

@@ -1,11 +1,12 @@
-import type { InferenceRuntime } from "@/src/lib/device/inference-runtime";
+import { cachedRuntime } from "@/scripts/lib/cached-runtime";
+import type { WordRendering, WordRepair } from "@/src/lib/content/types";
 import { PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
 import {
   joinPhonemes,
   READING_SPEED,
-  type SentencePlan,
   type SentenceScript,
 } from "@/src/lib/voice/kokoro/sentence-tokens";
+import { createCarrierScript } from "@/src/lib/voice/kokoro/word-audio";
 import { runEncoder } from "@/src/lib/voice/model-graphs";
 import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
 
@@ -19,13 +20,13 @@ const MAX_WORD_END_FRAME_COUNT = 4;
 const STRESS_LENGTHENING_FRAME_COUNT = 1;
 
 /** Takes the durations that `voice` predicts, with pauses exactly where `script` marks them. */
-export async function planSentence(
-  runtime: InferenceRuntime,
-  script: SentenceScript,
-  voice: VoiceName,
-): Promise<SentencePlan> {
+export async function planFrameCounts(script: SentenceScript, voice: VoiceName): Promise<number[]> {
   const phonemes = joinPhonemes(script);
-  const { frameCounts } = await runEncoder(runtime, { phonemes, voice, speed: READING_SPEED });
+  const { frameCounts } = await runEncoder(cachedRuntime, {
+    phonemes,
+    voice,
+    speed: READING_SPEED,
+  });
   const limitFrameCount = (index: number, maximum: number): void => {
     frameCounts[index] = Math.min(frameCounts[index], maximum);
   };
@@ -46,5 +47,18 @@ export async function planSentence(
     if (word.hasBreakAfter) frameCounts[tokenIndex++] = BREAK_FRAME_COUNT;
     limitFrameCount(tokenIndex++, MAX_WORD_END_FRAME_COUNT);
   });
-  return { ...script, voice, frameCounts };
+  return frameCounts;
+}
+
+export async function planWord(
+  phonemes: string,
+  voice: VoiceName,
+  repair: WordRepair = {},
+): Promise<WordRendering> {
+  const script = createCarrierScript(phonemes);
+  const frameCounts = await planFrameCounts(script, voice);
+  // A vowel sounds mostly in the frames of its stress mark.
+  const stressIndex = joinPhonemes(script).lastIndexOf(PRIMARY_STRESS) + 1;
+  frameCounts[stressIndex] = Math.max(1, frameCounts[stressIndex] + (repair.vowelFrameOffset ?? 0));
+  return { ...repair, frameCounts };
 }
