@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
-import { ARTICULATIONS } from "@/src/lib/components/sounds/mouth/articulations";
+import { getArticulation } from "@/src/lib/components/sounds/mouth/articulations";
 import { MouthDiagram } from "@/src/lib/components/sounds/mouth/mouth-diagram";
 import { getWordText } from "@/src/lib/content/catalog";
 import type { Pair, PairSide } from "@/src/lib/content/types";
@@ -33,7 +33,7 @@ export function ArticulationTip({ pair, side }: { pair: Pair; side: PairSide }):
       {hasSound && diagramSize >= MIN_DIAGRAM_SIZE && (
         <View style={{ width: diagramSize }}>
           <MouthDiagram
-            articulation={ARTICULATIONS[sound.id]}
+            articulation={getArticulation(sound.id)}
             accessibilityLabel={t("sounds.diagram.label", { ipa: sound.ipa })}
           />
         </View>
