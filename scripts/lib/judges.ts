@@ -1,0 +1,90 @@
+import { spawn } from "node:child_process";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { PROJECT_DIRECTORY } from "@/scripts/model/files";
+import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import { resampleAudio } from "@/src/lib/analysis/resample";
+import { getCachedValue } from "./disk-cache";
+
+export const JUDGES_PYTHON = process.env.JUDGES_PYTHON ?? "python3";
+export const JUDGES_DIRECTORY = path.join(PROJECT_DIRECTORY, "scripts/judges");
+
+const JUDGE_SAMPLE_RATE_HZ = 16_000;
+
+export type RecognizerName = "wav2vec2" | "whisper-base" | "whisper-small";
+
+/** Praat's tracks, with one value each 10 ms from 0. An undefined pitch or formant is 0. */
+export type Acoustics = Record<
+  "vowelBandDb" | "pitchHz" | "firstFormantHz" | "secondFormantHz",
+  number[]
+>;
+
+export interface Judges {
+  transcribeAudio(recognizer: RecognizerName, audio: PcmAudio): Promise<string>;
+  /**
+   * Returns the natural log-likelihood of each candidate, which holds only letters, apostrophes and
+   * spaces. Whisper takes at most 5 s of audio.
+   */
+  scoreCandidates(
+    recognizer: RecognizerName,
+    audio: PcmAudio,
+    candidates: string[],
+  ): Promise<number[]>;
+  measureAcoustics(audio: PcmAudio, maxFormantHz: number): Promise<Acoustics>;
+}
+
+type JudgeProcess = { sendRequest(request: object): Promise<unknown>; closeInput(): void };
+
+/** Runs `task` with the Python judges. Verdicts are cached on disk, and Python starts at a miss. */
+export async function runWithJudges<Result>(
+  task: (judges: Judges) => Promise<Result>,
+): Promise<Result> {
+  let judgeProcess: JudgeProcess | undefined;
+
+  function requestVerdict<Verdict>(audio: PcmAudio, request: object): Promise<Verdict> {
+    return getCachedValue("judges", { audio, request }, () => {
+      const { buffer, byteOffset, byteLength } = resampleAudio(audio, JUDGE_SAMPLE_RATE_HZ).samples;
+      const samples = Buffer.from(buffer, byteOffset, byteLength).toString("base64");
+      judgeProcess ??= startJudgeProcess();
+      return judgeProcess.sendRequest({ ...request, samples }) as Promise<Verdict>;
+    });
+  }
+
+  try {
+    return await task({
+      transcribeAudio: (recognizer, audio) =>
+        requestVerdict(audio, { task: "transcribe", recognizer }),
+      scoreCandidates: (recognizer, audio, candidates) =>
+        requestVerdict(audio, { task: "score", recognizer, candidates }),
+      measureAcoustics: (audio, maxFormantHz) =>
+        requestVerdict(audio, { task: "measure", maxFormantHz }),
+    });
+  } finally {
+    judgeProcess?.closeInput();
+  }
+}
+
+function startJudgeProcess(): JudgeProcess {
+  const child = spawn(JUDGES_PYTHON, [path.join(JUDGES_DIRECTORY, "serve.py")], {
+    stdio: ["pipe", "pipe", "inherit"],
+  });
+  // Either failure also ends the output, which rejects the pending requests.
+  const printError = (error: Error): void => console.error(error.message);
+  child.on("error", printError);
+  child.stdin.on("error", printError);
+  const lines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
+
+  return {
+    sendRequest: async (request) => {
+      child.stdin.write(`${JSON.stringify(request)}\n`);
+      const line = await lines.next();
+      if (line.done) {
+        throw new Error(
+          `The judges exited (JUDGES_PYTHON=${JUDGES_PYTHON}). docs/content.md gives their set-up.`,
+        );
+      }
+      return JSON.parse(line.value) as unknown;
+    },
+    closeInput: () => child.stdin.end(),
+  };
+}
