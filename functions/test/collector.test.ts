@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { EMULATED_COLLECTOR_URL } from "@/scripts/lib/emulators";
 import { createCollectorClient } from "@/src/lib/statistics/collector-client";
 import indexes from "../firestore.indexes.json";
-import { COLLECTOR_URL, createEvents, firestore, readStoredEvents } from "./emulator";
+import { createEvents, firestore, readStoredEvents } from "./emulator";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const [EVENT] = createEvents(1);
-const client = createCollectorClient(COLLECTOR_URL);
+const client = createCollectorClient(EMULATED_COLLECTOR_URL);
 let installId: string;
 
 beforeEach(() => {
@@ -14,7 +15,7 @@ beforeEach(() => {
 
 function postText(path: string, body: string, contentType = "application/json") {
   const headers = { "Content-Type": contentType };
-  return fetch(COLLECTOR_URL + path, { method: "POST", headers, body });
+  return fetch(EMULATED_COLLECTOR_URL + path, { method: "POST", headers, body });
 }
 
 function postJson(path: string, body: unknown) {
@@ -131,7 +132,7 @@ test.each([
   ["malformed JSON", 400, () => postText("/events", "{")],
   ["an empty body", 400, () => postText("/events", "")],
   ["an unknown path", 404, () => postJson("/installs", {})],
-  ["GET", 405, () => fetch(`${COLLECTOR_URL}/events`)],
+  ["GET", 405, () => fetch(`${EMULATED_COLLECTOR_URL}/events`)],
   ["plain text", 415, () => postText("/events", "hello", "text/plain")],
   ["an oversized body", 413, () => postJson("/events", { padding: "x".repeat(40_000) })],
 ])("answers %s with status %d", async (_, expectedStatus, sendRequest) => {

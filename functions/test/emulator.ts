@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase-admin/app";
 import { getFirestore, type DocumentData } from "firebase-admin/firestore";
-import firebaseConfig from "@/firebase.json";
+import { EMULATED_PROJECT_ID } from "@/scripts/lib/emulators";
 import type { StatisticsEvent } from "@/src/lib/statistics/schema";
 
 // Without this variable the Admin SDK would connect to the real Firestore.
@@ -8,12 +8,7 @@ if (process.env.FIRESTORE_EMULATOR_HOST === undefined) {
   throw new Error("FIRESTORE_EMULATOR_HOST is not set. Run these tests with `npm test`.");
 }
 
-export const PROJECT_ID = "demo-sorijjak";
-
-const { host, port } = firebaseConfig.emulators.functions;
-export const COLLECTOR_URL = `http://${host}:${port}/${PROJECT_ID}/asia-northeast3/collectStatistics`;
-
-export const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }));
+export const firestore = getFirestore(initializeApp({ projectId: EMULATED_PROJECT_ID }));
 
 afterAll(() => firestore.terminate());
 

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { initializeTestEnvironment, type RulesTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
-import { firestore, PROJECT_ID } from "./emulator";
+import { EMULATED_PROJECT_ID } from "@/scripts/lib/emulators";
+import { firestore } from "./emulator";
 
 const INSTALL_ID = randomUUID();
 const EVENT_PATH = `installs/${INSTALL_ID}/events/first`;
@@ -11,7 +12,7 @@ beforeAll(async () => {
   // The client SDK logs each denial as a warning.
   setLogLevel("silent");
   // No rules are passed here, so these tests see the rules that firebase.json deploys.
-  environment = await initializeTestEnvironment({ projectId: PROJECT_ID, firestore: {} });
+  environment = await initializeTestEnvironment({ projectId: EMULATED_PROJECT_ID, firestore: {} });
   await firestore.doc(EVENT_PATH).set({ screen: "today" });
 });
 

@@ -3,12 +3,17 @@ import { once } from "node:events";
 import { existsSync, mkdirSync, realpathSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
+import firebaseConfig from "@/firebase.json";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const FIREBASE_CLI_PATH = path.join(ROOT_DIRECTORY, "node_modules/.bin/firebase");
 
 /** The "demo-" prefix tells Firebase that no real project exists. */
-const EMULATOR_ARGUMENTS = ["--project", "demo-sorijjak", "--only", "functions,firestore"];
+export const EMULATED_PROJECT_ID = "demo-sorijjak";
+const EMULATOR_ARGUMENTS = ["--project", EMULATED_PROJECT_ID, "--only", "functions,firestore"];
+
+const { host, port } = firebaseConfig.emulators.functions;
+export const EMULATED_COLLECTOR_URL = `http://${host}:${port}/${EMULATED_PROJECT_ID}/asia-northeast3/collectStatistics`;
 
 /** Turns off the update checks, remote configuration and metadata server probe of the tools. */
 const OFFLINE_ENVIRONMENT = {

@@ -3,6 +3,6 @@ import { DownloadStep } from "@/src/lib/components/setup/download-step";
 import { WelcomeStep } from "@/src/lib/components/setup/welcome-step";
 import { useSettings } from "@/src/lib/hooks/use-settings";
 
-export default function SetupScreen(): ReactNode {
+export default function SetupRoute(): ReactNode {
   return useSettings().isSetupCompleted ? <DownloadStep /> : <WelcomeStep />;
 }

@@ -11,7 +11,7 @@ import { ConsentSection } from "@/src/lib/components/statistics/consent-section"
 import { useMyData } from "@/src/lib/hooks/use-my-data";
 import { RETENTION_DAYS } from "@/src/lib/statistics/schema";
 
-export default function MyDataScreen(): ReactNode {
+export default function MyDataRoute(): ReactNode {
   const { t } = useTranslation();
   const { hasConsent, setConsent, deleteStatus, deleteServerRecords, hasSaveFailed } = useMyData();
   const [isConfirming, setIsConfirming] = useState(false);

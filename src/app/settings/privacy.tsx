@@ -8,12 +8,12 @@ import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
 import { useLanguage } from "@/src/lib/hooks/use-language";
 
-export default function PrivacyScreen(): ReactNode {
+export default function PrivacyRoute(): ReactNode {
   const { t } = useTranslation();
   const { summary, sections } = privacyPolicy[useLanguage()];
   return (
     <Screen header={<StackHeader title={t("privacy.title")} />}>
-      <Notice icon="shield-lock-outline" message={summary} />
+      <Notice icon="shield-check-outline" message={summary} />
       {sections.map(({ heading, paragraphs }) => (
         <Card key={heading}>
           <AppText role="heading" variant="heading">

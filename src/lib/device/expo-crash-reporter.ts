@@ -43,7 +43,8 @@ function initializeSentry(dsn: string, appVersion: string): void {
 function selectReportedFields(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const exceptions = event.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
     type,
-    stacktrace,
+    // The stack parser also takes a line of the message for a frame if it begins with "at".
+    stacktrace: { frames: stacktrace?.frames?.filter((frame) => frame.colno !== undefined) },
     mechanism,
   }));
   return {

@@ -19,7 +19,7 @@ export function ConsentSection({ hasConsent, onChange }: Props): ReactNode {
         onChange={onChange}
       />
       <ListRow
-        icon="shield-lock-outline"
+        icon="shield-check-outline"
         title={t("privacy.title")}
         onPress={() => router.navigate("/settings/privacy")}
       />
