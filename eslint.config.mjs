@@ -75,7 +75,7 @@ export default defineConfig([
       "react-hooks/exhaustive-deps": "error",
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|wav)$"] }],
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|ttf|wav)$"] }],
       // An adapter implements an asynchronous interface even where its library is synchronous.
       "@typescript-eslint/require-await": "off",
       // Services are closures and do not use `this`.

@@ -1,5 +1,10 @@
+const expoPreset = require("jest-expo/jest-preset");
+
 const sharedOptions = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    "^onnxruntime-node$": "<rootDir>/test/host-onnxruntime.js",
+  },
   // Global look-ups are slow in the sandbox, and signal processing calls Math for every sample.
   sandboxInjectedGlobals: ["Math"],
   modulePathIgnorePatterns: ["<rootDir>/.cache/", "<rootDir>/functions/lib/"],
@@ -33,6 +38,10 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo",
       resolver: "react-native-reanimated/jest/resolver",
+      // The dependencies of Sentry's SDK resolve to ES modules, so all of them need the transform.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("@sentry/react-native", "@sentry"),
+      ),
       setupFilesAfterEnv: ["<rootDir>/test/set-up-app-tests.ts"],
       testMatch: ["<rootDir>/**/*.test.tsx"],
     },

@@ -5,5 +5,7 @@ module.exports = class NodeEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     this.global.Float32Array = Float32Array;
+    // For host-onnxruntime.js.
+    this.global.requireInHost = require;
   }
 };

@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
+import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
 import type { ComponentProps, ReactNode } from "react";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { ColorName } from "@/src/lib/theme";

@@ -16,6 +16,10 @@ export function getWordText(pair: Pair, side: PairSide): string {
   return side === "A" ? pair.wordA : pair.wordB;
 }
 
+export function formatPair(pair: Pair): string {
+  return `${pair.wordA} / ${pair.wordB}`;
+}
+
 export function createCatalog(pack: ContentPack): Catalog {
   return {
     ...pack,

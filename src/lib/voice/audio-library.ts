@@ -3,6 +3,7 @@ import { encodeWav } from "@/src/lib/analysis/wav";
 import type { Storage } from "@/src/lib/data/storage";
 import type { Clock } from "@/src/lib/device/clock";
 import { logRejection } from "@/src/lib/logger";
+import type { Statistics } from "@/src/lib/statistics/statistics";
 import type { GenerationQueue, JobPriority } from "./generation-queue";
 import type { Synth, Utterance } from "./synth";
 
@@ -24,13 +25,14 @@ type Dependencies = {
   synth: Synth;
   storage: Storage;
   generationQueue: GenerationQueue;
+  statistics: Pick<Statistics, "trackFailure">;
   clock: Clock;
   /** Changes with the model and the content, so that an update never reuses older audio. */
   audioVersion: string;
 };
 
 export async function openAudioLibrary(dependencies: Dependencies): Promise<AudioLibrary> {
-  const { synth, storage, generationQueue, clock, audioVersion } = dependencies;
+  const { synth, storage, generationQueue, statistics, clock, audioVersion } = dependencies;
   /** A copy of the cache table, so that a screen knows in its first frame what is ready. */
   const pathsByKey = createStore<Partial<Record<string, string>>>(() => ({}));
 
@@ -57,6 +59,19 @@ export async function openAudioLibrary(dependencies: Dependencies): Promise<Audi
     return { path };
   }
 
+  async function getClip(utterance: Utterance, priority: JobPriority = "visible"): Promise<Clip> {
+    const run = (signal: AbortSignal): Promise<Clip> => generateClip(utterance, signal);
+    try {
+      return (
+        peekClip(utterance) ??
+        (await generationQueue.enqueueJob({ key: getKey(utterance), priority, run }))
+      );
+    } catch (error) {
+      statistics.trackFailure("synthesis_failed");
+      throw error;
+    }
+  }
+
   await reloadPaths();
   // "Delete all recordings" empties the cache.
   storage.subscribe(() => logRejection("Reloading the audio cache failed", reloadPaths()));
@@ -64,13 +79,7 @@ export async function openAudioLibrary(dependencies: Dependencies): Promise<Audi
   return {
     peekClip,
     subscribe: pathsByKey.subscribe,
-    getClip: async (utterance, priority = "visible") =>
-      peekClip(utterance) ??
-      generationQueue.enqueueJob({
-        key: getKey(utterance),
-        priority,
-        run: (signal) => generateClip(utterance, signal),
-      }),
+    getClip,
     async deleteExpiredClips(keptUtterances) {
       const todayKey = clock.getDateKey();
       await storage.audioCache.keepEntriesUntil(keptUtterances.map(getKey), todayKey);

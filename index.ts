@@ -1,0 +1,4 @@
+import { createDeviceServices } from "@/src/create-device-services";
+import { registerApp } from "@/src/register-app";
+
+registerApp(createDeviceServices());
