@@ -662,7 +662,7 @@
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
-  sentence: "Since my phone is *dead*, | can I use *yours* to call my *dad*? ↗"
+  sentence: "Since my phone is *dead*, | can I use{juz} *yours* to call my *dad*? ↗"
   translation: 제 휴대폰이 꺼져서 그러는데, 아빠한테 전화 좀 하게 빌려줄래요?
 
 - words: [more, mall]

@@ -1,18 +1,21 @@
-import type { ContentPack, Pair, Sentence, Sound } from "@/src/lib/content/types";
+import { mapWithProgress } from "@/scripts/lib/command";
+import type { ContentPack, Pair, Sound } from "@/src/lib/content/types";
 import { buildSentence } from "./build-sentence";
 import type { PackDraft, PairDraft, SoundDraft } from "./draft-pack";
 import { planWord } from "./plan-frames";
 
 /** Adds what the model decides to `draft`: frame counts and reference prosody. */
-export async function buildPack(draft: PackDraft, onPairBuilt: () => void): Promise<ContentPack> {
-  const pairs: Pair[] = [];
-  const sentences: Sentence[] = [];
-  for (const [index, pair] of draft.pairs.entries()) {
-    pairs.push(await buildPair(pair));
-    sentences.push((await buildSentence(draft.sentences[index])).sentence);
-    onPairBuilt();
-  }
-  return { ...draft, pairs, sentences, sounds: await Promise.all(draft.sounds.map(buildSound)) };
+export async function buildPack(draft: PackDraft): Promise<ContentPack> {
+  return {
+    ...draft,
+    pairs: await mapWithProgress("Words", draft.pairs, buildPair),
+    sentences: await mapWithProgress(
+      "Sentences",
+      draft.sentences,
+      async (sentence) => (await buildSentence(sentence)).sentence,
+    ),
+    sounds: await mapWithProgress("Sounds", draft.sounds, buildSound),
+  };
 }
 
 async function buildPair(pair: PairDraft): Promise<Pair> {

@@ -28,3 +28,7 @@ export async function mapEntries<Entry, Result>(
   throwIfFaults(faults);
   return results;
 }
+
+export function formatPairName(order: number, words: string[]): string {
+  return `pair ${order} (${words.join("/")})`;
+}

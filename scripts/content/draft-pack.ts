@@ -2,10 +2,10 @@ import manifest from "@/content/model-manifest.json";
 import type { ContentPack, Pair, PairWord, Sound } from "@/src/lib/content/types";
 import { joinPhonemes } from "@/src/lib/voice/kokoro/sentence-tokens";
 import type { SentenceDraft } from "./build-sentence";
-import { mapEntries } from "./content-error";
+import { formatPairName, mapEntries } from "./content-error";
 import { convertIpa } from "./model-phonemes";
 import { pronounceSentence, type PronouncedSentence } from "./pronounce-sentence";
-import { pronounceWord } from "./pronounce-word";
+import { isHeteronym, pronounceWord } from "./pronounce-word";
 import { parseSentenceMarkup } from "./sentence-markup";
 import type {
   PairSource,
@@ -29,7 +29,7 @@ export type PackDraft = Pick<ContentPack, "modelVersion" | "contrasts"> & {
 export async function draftPack({ pairs, sounds, contrasts, voices }: Sources): Promise<PackDraft> {
   const lessons = await mapEntries(
     pairs,
-    (source, index) => `pair ${index + 1} (${getPairKey(source)})`,
+    (source, index) => formatPairName(index + 1, source.words),
     async (source, index) => {
       const key = getPairKey(source);
       return {
@@ -71,7 +71,7 @@ export function draftPair(source: PairSource, order: number, voices: PairVoiceSo
     soundIds: source.sounds,
     contrastId: source.contrast,
     words: { A, B },
-    voices,
+    voices: voices.map((voice) => ({ A: {}, B: {}, ...voice })),
   };
 }
 
@@ -83,7 +83,12 @@ export async function draftSentence(
   const pairIpa = new Map(
     source.words.map((word, index) => [word.toLowerCase(), source.ipa[index]]),
   );
-  const sentence = await pronounceSentence(parseSentenceMarkup(source.sentence), pairIpa);
+  const marked = parseSentenceMarkup(source.sentence);
+  const heteronym = marked.words.find((word) => word.ipa === undefined && isHeteronym(word.text));
+  if (heteronym !== undefined) {
+    throw new Error(`"${heteronym.text}" has two pronunciations; give its IPA, as in live{lɪv}`);
+  }
+  const sentence = await pronounceSentence(marked, pairIpa);
   return {
     id: order,
     pairId: order,

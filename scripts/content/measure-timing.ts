@@ -13,11 +13,14 @@ import {
   type SentencePlan,
 } from "@/src/lib/voice/kokoro/sentence-tokens";
 
+/** A shorter silence is not a pause, by the definition of the phrasing score. */
+export const MIN_PAUSE_SECONDS = 0.15;
+
 const BLOCK_SECONDS = 0.01;
 /** Native speech is at -20 dBFS, and its weakest fricatives are about 30 dB lower. */
 const SILENCE_DBFS = -55;
 
-export type SentenceTiming = Omit<ReferenceProsody, "pitchContoursHz">;
+type SentenceTiming = Omit<ReferenceProsody, "pitchContoursHz">;
 
 /** Takes word edges from the model's durations, and the edges of phrases from the level of `audio`. */
 export function measureTiming(plan: SentencePlan, audio: PcmAudio): SentenceTiming {
@@ -80,6 +83,10 @@ export function getGaps(spans: TimeSpan[]): TimeSpan[] {
     startSeconds: spans[index].endSeconds,
     endSeconds: span.startSeconds,
   }));
+}
+
+export function getSpanSeconds({ startSeconds, endSeconds }: TimeSpan): number {
+  return roundSeconds(endSeconds - startSeconds);
 }
 
 function measureOverlap(first: TimeSpan, second: TimeSpan): number {

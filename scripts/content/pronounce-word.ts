@@ -1,5 +1,6 @@
 import { dictionary } from "cmu-pronouncing-dictionary";
 import { convertArpabet, convertIpa } from "./model-phonemes";
+import { spellOutText } from "./spell-out";
 
 /**
  * The IPA of common words whose first entry in the CMU dictionary is a rare sense or a variant.
@@ -12,8 +13,21 @@ const CORRECTIONS = new Map(Object.entries({
   "wasn't": "ˈwʌzənt", without: "wɪˈðaʊt", really: "ˈriəli", outside: "ˌaʊtˈsaɪd",
   halfway: "ˌhæfˈweɪ", cucumber: "ˈkjuˌkʌmbɚ", monday: "ˈmʌnˌdeɪ", tuesday: "ˈtuzˌdeɪ",
   wednesday: "ˈwɛnzˌdeɪ", friday: "ˈfraɪˌdeɪ", saturday: "ˈsætɚˌdeɪ", awful: "ˈɔfəl",
+  every: "ˈɛvri", "aren't": "ɑrnt", usual: "ˈjuʒuəl", usually: "ˈjuʒuəli", compliment: "ˈkɑmpləmənt",
   bought: "bɔt", caught: "kɔt", cause: "kɔz", coffee: "ˈkɔfi", cost: "kɔst", dogs: "dɔgz",
 }));
+
+/** Common words whose pronunciation depends on their sense. */
+// prettier-ignore
+const HETERONYMS = new Set([
+  "bass", "bow", "close", "content", "desert", "dove", "excuse", "lead", "live", "lives", "object",
+  "permit", "present", "produce", "progress", "project", "read", "record", "refuse", "resume",
+  "sow", "suspect", "tear", "tears", "use", "used", "wind", "wound",
+]);
+
+export function isHeteronym(text: string): boolean {
+  return spellOutText(text).some((word) => HETERONYMS.has(word));
+}
 
 /** Returns the stressed form of a lower-case word in the model's alphabet. */
 export async function pronounceWord(word: string): Promise<string> {

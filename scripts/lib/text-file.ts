@@ -9,3 +9,12 @@ export async function readTextFile(filePath: string): Promise<string> {
     throw new Error(`${filePath} is not UTF-8 text. Save it as UTF-8.`);
   }
 }
+
+export async function readJsonFile(filePath: string): Promise<unknown> {
+  const text = await readTextFile(filePath);
+  try {
+    return JSON.parse(text) as unknown;
+  } catch (error) {
+    throw new Error(`${filePath} is not valid JSON: ${(error as Error).message}`, { cause: error });
+  }
+}

@@ -44,11 +44,16 @@ export async function synthesizeWord(
     { ...script, voice, frameCounts, contrast },
     signal,
   );
-
-  // The word starts to sound in the separator after the break. Token 0 is the leading boundary.
-  const separatorIndex = joinPhonemes(script).indexOf(BREAK_SYMBOL) + 2;
-  const startFrame =
-    getClipRange(frameCounts, separatorIndex).startFrame - getClipRange(frameCounts, 1).startFrame;
   const timbre = getTimbre(encoded.timbres, voice);
+  const startFrame = countCarrierFrames(frameCounts);
   return decodeClip(runtime, { ...encoded, timbre }, { startFrame, signal });
+}
+
+/** Returns the number of decoded frames that precede the word's clip. */
+export function countCarrierFrames(frameCounts: number[]): number {
+  // The word starts to sound in the separator after the break. Token 0 is the leading boundary.
+  const separatorIndex = joinPhonemes(createCarrierScript("")).indexOf(BREAK_SYMBOL) + 2;
+  return (
+    getClipRange(frameCounts, separatorIndex).startFrame - getClipRange(frameCounts, 1).startFrame
+  );
 }
