@@ -55,7 +55,7 @@
 
 - words: [back, bag]
   ipa: [bæk, bæg]
-  meanings: ["뒤, 도로", "가방, 자루"]
+  meanings: ["뒤, 제자리로", "가방, 자루"]
   contrast: final-voicing
   sounds: [k, g]
   kind: idiom
@@ -649,7 +649,7 @@
 
 - words: [rain, lane]
   ipa: [reɪn, leɪn]
-  meanings: [비, 차로]
+  meanings: [비, 차선]
   contrast: r-l-initial
   sounds: [r, l]
   kind: conversation
