@@ -38,9 +38,9 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo",
       resolver: "react-native-reanimated/jest/resolver",
-      // The dependencies of Sentry's SDK resolve to ES modules, so all of them need the transform.
+      // Sentry's dependencies are ES modules, and the bottom sheet has worklets.
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace("@sentry/react-native", "@sentry"),
+        pattern.replace("@sentry/react-native", "@sentry|@gorhom"),
       ),
       setupFilesAfterEnv: ["<rootDir>/test/set-up-app-tests.ts"],
       testMatch: ["<rootDir>/**/*.test.tsx"],

@@ -1,5 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
-import { setUpTests } from "react-native-reanimated";
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from "react-native-reanimated";
 
 jest.mock("@react-native-async-storage/async-storage", (): unknown =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -11,3 +11,6 @@ jest.mock("react-native-reanimated/mock", (): unknown =>
 );
 
 setUpTests();
+
+// The bottom sheet passes dependency lists that Reanimated warns about on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
