@@ -1,5 +1,5 @@
 import type { InputProgress, RecordingAnalyzer } from "@/src/lib/analysis/types";
-import type { Microphone } from "@/src/lib/device/microphone";
+import type { Microphone, MicrophoneBuffer } from "@/src/lib/device/microphone";
 
 export const MAX_RECORDING_SECONDS = 15;
 
@@ -25,7 +25,11 @@ type CaptureOutcome = "ended" | "stalled";
 export async function captureSpeech(options: CaptureOptions): Promise<CaptureOutcome> {
   const { microphone, analyzer, isAutomaticStopOn, signal, onProgress } = options;
   let endCapture: (outcome: CaptureOutcome) => void;
-  const completion = new Promise<CaptureOutcome>((resolve) => (endCapture = resolve));
+  let failCapture: (error: unknown) => void;
+  const completion = new Promise<CaptureOutcome>((resolve, reject) => {
+    endCapture = resolve;
+    failCapture = reject;
+  });
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
   let hasReachedEnd = false;
 
@@ -34,21 +38,27 @@ export async function captureSpeech(options: CaptureOptions): Promise<CaptureOut
     stallTimer = setTimeout(() => endCapture("stalled"), STALL_TIMEOUT_MS);
   }
 
-  signal.addEventListener("abort", () => endCapture("ended"));
-  const stream = await microphone.openStream((buffer) => {
+  function processBuffer(buffer: MicrophoneBuffer): void {
     if (hasReachedEnd || signal.aborted) return;
     restartStallTimer();
-    const progress = analyzer.appendBuffer(buffer);
-    onProgress(progress);
-    hasReachedEnd = shouldStop(progress, isAutomaticStopOn);
-    if (hasReachedEnd) endCapture("ended");
-  });
-  restartStallTimer();
+    try {
+      const progress = analyzer.appendBuffer(buffer);
+      onProgress(progress);
+      hasReachedEnd = shouldStop(progress, isAutomaticStopOn);
+      if (hasReachedEnd) endCapture("ended");
+    } catch (error) {
+      // An exception that leaves a native event's listener terminates the app.
+      failCapture(error);
+    }
+  }
 
-  const outcome = await completion;
-  clearTimeout(stallTimer);
-  stream.close();
-  return outcome;
+  signal.addEventListener("abort", () => endCapture("ended"));
+  const stream = await microphone.openStream(processBuffer);
+  restartStallTimer();
+  return completion.finally(() => {
+    clearTimeout(stallTimer);
+    stream.close();
+  });
 }
 
 function shouldStop(progress: InputProgress, isAutomaticStopOn: boolean): boolean {

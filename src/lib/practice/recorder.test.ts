@@ -163,6 +163,18 @@ test.each([
   expect(playback.store.getState().playingPath).toBe("native.wav");
 });
 
+test("fails cleanly on a buffer that the analyzer refuses", async () => {
+  const { recorder, microphone, expectFinalStatus } = setUpRecorder();
+  const analyzer = createRecordingAnalyzer(null);
+  analyzer.appendBuffer = () => {
+    throw new RangeError("Unsupported sampleRate");
+  };
+  void recorder.recordSpeech(async () => analyzer);
+  await jest.advanceTimersByTimeAsync(0);
+  microphone.feedAudio(createRoomNoise(1));
+  await expectFinalStatus("failed");
+});
+
 test("nothing plays during a recording", async () => {
   const { audioOutput, playback, startRecording } = setUpRecorder();
   void playback.playFile("native.wav");

@@ -26,7 +26,7 @@ export default function WordsRoute(): ReactNode {
   const practice = useWordPractice();
   const { side, attempt, comparison, status } = practice;
   const isRecording = isRecorderActive(status);
-  const isRecorded = attempt?.notMeasuredCause === null;
+  const isRecorded = attempt?.session?.status === "measured";
 
   const footer = (
     <RecordingPanel
@@ -56,9 +56,9 @@ export default function WordsRoute(): ReactNode {
       {comparison.hasFailed && <PlaybackFailureNotice />}
       <WordTabs pair={pair} selectedSide={side} onSelect={practice.selectSide} />
       <ArticulationTip pair={pair} side={side} />
-      <SourceToggle comparison={comparison} />
+      <SourceToggle comparison={comparison} disabled={isRecording} />
       <View>
-        <LoopOption comparison={comparison} />
+        <LoopOption comparison={comparison} disabled={isRecording} />
       </View>
     </Screen>
   );

@@ -21,15 +21,15 @@ export function SpeedOption({ comparison }: { comparison: Comparison }): ReactNo
   );
 }
 
-export function LoopOption({ comparison }: { comparison: Comparison }): ReactNode {
+export function LoopOption(props: { comparison: Comparison; disabled?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { tracks, isLooping, toggleLoop } = comparison;
+  const { tracks, isLooping, toggleLoop } = props.comparison;
   return (
     <Option
       icon={isLooping ? "stop" : "repeat"}
       label={t(isLooping ? "playback.stopLoop" : "playback.loop")}
       isOn={isLooping}
-      disabled={!tracks.native?.path || !tracks.recording?.path}
+      disabled={props.disabled || !tracks.native?.path || !tracks.recording?.path}
       onPress={toggleLoop}
     />
   );

@@ -18,10 +18,11 @@ type Props = {
   comparison: Comparison;
   /** From 0 to 1 while the own-voice rendition is being prepared. */
   ownVoiceProgress?: number;
+  disabled?: boolean;
 };
 
 /** One button for each of the comparison's tracks. */
-export function SourceToggle({ comparison, ownVoiceProgress }: Props): ReactNode {
+export function SourceToggle({ comparison, ownVoiceProgress, disabled = false }: Props): ReactNode {
   return (
     <View style={styles.toggle}>
       {SOURCES.filter((source) => source in comparison.tracks).map((source) => (
@@ -29,6 +30,7 @@ export function SourceToggle({ comparison, ownVoiceProgress }: Props): ReactNode
           key={source}
           comparison={comparison}
           source={source}
+          disabled={disabled || !comparison.tracks[source]?.path}
           progress={source === "ownVoice" ? ownVoiceProgress : undefined}
         />
       ))}
@@ -36,9 +38,14 @@ export function SourceToggle({ comparison, ownVoiceProgress }: Props): ReactNode
   );
 }
 
-type ButtonProps = { comparison: Comparison; source: AudioSource; progress?: number };
+type ButtonProps = {
+  comparison: Comparison;
+  source: AudioSource;
+  disabled: boolean;
+  progress?: number;
+};
 
-function SourceButton({ comparison, source, progress }: ButtonProps): ReactNode {
+function SourceButton({ comparison, source, disabled, progress }: ButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { color, softColor, icon } = AUDIO_SOURCE_STYLES[source];
@@ -54,7 +61,7 @@ function SourceButton({ comparison, source, progress }: ButtonProps): ReactNode 
       accessibilityHint={t(isPlaying ? "playback.stopHint" : "playback.playHint")}
       aria-selected={isSelected}
       aria-busy={isPreparing}
-      disabled={!comparison.tracks[source]?.path}
+      disabled={disabled}
       onPress={() => comparison.toggleSource(source)}
       style={[
         styles.button,
@@ -66,7 +73,14 @@ function SourceButton({ comparison, source, progress }: ButtonProps): ReactNode 
       ]}
     >
       {isPreparing ? (
-        <ProgressRing fraction={progress} diameter={ICON_SIZE} strokeWidth={3} color={color} />
+        <View style={styles.progress}>
+          <ProgressRing fraction={progress} diameter={ICON_SIZE} strokeWidth={3} color={color} />
+          <AppText
+            variant="caption"
+            color={color}
+            allowFontScaling={false}
+          >{`${Math.round(100 * progress)}%`}</AppText>
+        </View>
       ) : (
         <Icon name={isPlaying ? "stop" : icon} size={ICON_SIZE} color={foreground} />
       )}
@@ -95,4 +109,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   preparing: { opacity: 1 },
+  progress: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 });

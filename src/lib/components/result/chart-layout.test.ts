@@ -3,7 +3,7 @@ import { MIN_TARGET_SIZE } from "@/src/lib/theme";
 import { layOutChart, PAUSE_MARK_WIDTH } from "./chart-layout";
 
 /** The chart's width on a 320-point screen. */
-const WIDTH = 280;
+const WIDTH = 272;
 
 test.each([16, 32])(
   "fits every sentence at fontSize=%d, with a pause after each word",

@@ -18,16 +18,16 @@ export function MatchMark({ attempt }: { attempt: Attempt }): ReactNode {
   const { t } = useTranslation();
   const { storage, recognition } = useServices();
   const sessionId = attempt.session?.id;
-  const query = useStoredData(["session", sessionId], async () =>
-    sessionId === undefined ? null : storage.sessions.getSession(sessionId),
-  );
   const isChecking = useStore(recognition.store, (state) =>
     state.checkingSessionIds.some((id) => id === sessionId),
   );
+  // The end of the check changes the key, so that its result is pending until it has been read.
+  const query = useStoredData(["session", sessionId, isChecking], async () =>
+    sessionId === undefined ? null : storage.sessions.getSession(sessionId),
+  );
   const isPending =
-    attempt.feedback !== null && (isSaving(attempt) || isChecking || query.isFetching);
-  const storedMark = query.data?.recognized ?? "unchecked";
-  const mark = storedMark === "unchecked" && isPending ? "checking" : storedMark;
+    attempt.feedback !== null && (isSaving(attempt) || isChecking || query.isPending);
+  const mark = isPending ? "checking" : (query.data?.recognized ?? "unchecked");
   return (
     <DetailRow
       {...MARK_STYLES[mark]}

@@ -13,7 +13,7 @@ import { ChartLineView } from "./chart-line-view";
 import { ChartLegend } from "./chart-symbols";
 
 /** The page's margin and the card's padding, on both sides. */
-const HORIZONTAL_INSETS = 2 * (SPACING.lg + SPACING.xs);
+const HORIZONTAL_INSETS = 2 * (SPACING.lg + SPACING.sm);
 
 type Props = { sentence: Sentence; feedback: Feedback; comparison: Comparison };
 
@@ -29,7 +29,6 @@ export function PitchChart({ sentence, feedback, comparison }: Props): ReactNode
   );
   return (
     <Card style={styles.card}>
-      <ChartLegend pauseMarks={lines.flatMap((line) => line.cells.map((cell) => cell.pauseMark))} />
       <View>
         {lines.map((line) => (
           <ChartLineView
@@ -40,6 +39,9 @@ export function PitchChart({ sentence, feedback, comparison }: Props): ReactNode
             comparison={comparison}
           />
         ))}
+        <ChartLegend
+          pauseMarks={lines.flatMap((line) => line.cells.map((cell) => cell.pauseMark))}
+        />
       </View>
       <AppText variant="caption" color="textMuted" isCentered style={styles.inset}>
         {t("result.chart.hint")}
@@ -53,7 +55,7 @@ export function PitchChart({ sentence, feedback, comparison }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
-  inset: { marginHorizontal: SPACING.sm },
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+  inset: { marginHorizontal: SPACING.xs },
   options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

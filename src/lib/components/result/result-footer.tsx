@@ -84,5 +84,5 @@ function StoppedBanner(): ReactNode {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", gap: SPACING.sm },
   action: { flex: 1 },
-  banner: { alignItems: "center", justifyContent: "center" },
+  banner: { margin: -1, alignItems: "center", justifyContent: "center" },
 });

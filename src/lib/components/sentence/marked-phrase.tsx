@@ -26,6 +26,9 @@ export const STRESS_MARK_SIZE = 9;
 /** A typical phrase of 25 letters fills one line at this font size per point of screen width. */
 const FONT_SIZE_PER_WIDTH = 0.066;
 
+/** The type is large already, and the learner cannot scroll while reading it aloud. */
+const MAX_FONT_SCALE = 1.3;
+
 type Props = {
   sentence: Sentence;
   phrase: WordRange;
@@ -88,6 +91,7 @@ function MarkedWord({ word, isPlaying }: { word: SentenceWord; isPlaying: boolea
       </View>
       <AppText
         variant="title"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         color={word.isPairWord ? "accent" : "text"}
         style={[
           { fontSize, lineHeight: 1.35 * fontSize },
@@ -106,7 +110,7 @@ const styles = StyleSheet.create({
   phrase: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", opacity: 1 },
   wordWithEnding: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
   word: { flexShrink: 1, alignItems: "center", padding: 3, borderRadius: RADIUS.card },
-  stressMark: { height: STRESS_MARK_SIZE },
+  stressMark: { height: STRESS_MARK_SIZE, top: 2 },
   ending: { marginTop: STRESS_MARK_SIZE },
   unstressed: { fontWeight: "400" },
   pairWord: { textDecorationLine: "underline" },

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
+import { Mascot } from "@/src/lib/components/mascot";
 import type { Sentence } from "@/src/lib/content/types";
 import { usePlayingWordIndex, type Comparison } from "@/src/lib/hooks/use-comparison";
 import { listPhrases } from "@/src/lib/practice/sentence-words";
@@ -11,21 +12,27 @@ import { SPACING } from "@/src/lib/theme";
 import { Legend } from "./legend";
 import { ENDING_ICONS, MarkedPhrase, STRESS_MARK_SIZE } from "./marked-phrase";
 
+/** On a shorter screen, in points, the sentence needs the whole card. */
+const MIN_TALL_SCREEN_HEIGHT = 760;
+
 type Props = { sentence: Sentence; comparison: Comparison; canPlay: boolean };
 
 export function SentenceCard({ sentence, comparison, canPlay }: Props): ReactNode {
   const { t } = useTranslation();
   const playingWordIndex = usePlayingWordIndex(comparison);
+  const { height, fontScale } = useWindowDimensions();
+  const isTallScreen = height / fontScale >= MIN_TALL_SCREEN_HEIGHT;
   const phrases = listPhrases(sentence.words);
   const endings =
     phrases.length > 1 ? (["pause", sentence.finalTone] as const) : [sentence.finalTone];
   return (
     <Card style={styles.card}>
       <View style={styles.sentence}>
+        {isTallScreen && <Mascot mood="singing" width={120} />}
         <AppText variant="label" color="textMuted" isCentered>
           {t(`sentence.kinds.${sentence.kind}`)}
         </AppText>
-        <View>
+        <View style={styles.phrases}>
           {phrases.map((phrase) => (
             <MarkedPhrase
               key={phrase.firstIndex}
@@ -41,6 +48,11 @@ export function SentenceCard({ sentence, comparison, canPlay }: Props): ReactNod
           {sentence.translation}
         </AppText>
       </View>
+      {isTallScreen && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t("sentence.phraseHint")}
+        </AppText>
+      )}
       <Legend
         entries={[
           {
@@ -59,5 +71,6 @@ export function SentenceCard({ sentence, comparison, canPlay }: Props): ReactNod
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  sentence: { flexGrow: 1, justifyContent: "center", gap: SPACING.md },
+  sentence: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md },
+  phrases: { alignSelf: "stretch" },
 });

@@ -28,7 +28,7 @@ function WordTab({ pair, side, selectedSide, onSelect }: Props & { side: PairSid
   const theme = useTheme();
   const word = getWordText(pair, side);
   const isSelected = side === selectedSide;
-  const isRecorded = useAttempt(side)?.notMeasuredCause === null;
+  const isRecorded = useAttempt(side)?.session?.status === "measured";
   return (
     <Touchable
       role="tab"
