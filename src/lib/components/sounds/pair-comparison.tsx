@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
+import { PairWordText } from "@/src/lib/components/pair-word-text";
 import { getWordText, PAIR_SIDES } from "@/src/lib/content/catalog";
 import type { Pair, PairSide, Sound } from "@/src/lib/content/types";
 import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
@@ -37,16 +38,11 @@ type WordColumnProps = { pair: Pair; side: PairSide; player: WordPlayer };
 
 function WordColumn({ pair, side, player }: WordColumnProps): ReactNode {
   const word = getWordText(pair, side);
-  const { ipa, meaning } = pair.words[side];
   return (
     <View style={styles.word}>
-      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-        {word}
-      </AppText>
-      <AppText color="textMuted" numberOfLines={1} adjustsFontSizeToFit>{`/${ipa}/`}</AppText>
-      <AppText variant="caption" color="textMuted" isCentered style={styles.meaning}>
-        {meaning}
-      </AppText>
+      <View style={styles.wordText}>
+        <PairWordText pair={pair} side={side} />
+      </View>
       <PlayWordButton word={word} utterance={getComparisonUtterance(pair, side)} player={player} />
     </View>
   );
@@ -70,5 +66,5 @@ function useContrastNote(pair: Pair, sounds: Sound[]): string | null {
 const styles = StyleSheet.create({
   words: { flexDirection: "row", gap: SPACING.sm },
   word: { flex: 1, alignItems: "center" },
-  meaning: { flexGrow: 1, marginBottom: SPACING.sm },
+  wordText: { flexGrow: 1, alignSelf: "stretch", marginBottom: SPACING.sm },
 });

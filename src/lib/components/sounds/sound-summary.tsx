@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
+import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import type { Sound } from "@/src/lib/content/types";
 import { useTheme } from "@/src/lib/contexts/theme-context";
@@ -11,8 +12,10 @@ import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
 import { MIN_TARGET_SIZE, RADIUS, SPACING, TONE_COLORS } from "@/src/lib/theme";
 import { PlayWordButton } from "./play-buttons";
 
+type SoundSummaryProps = { sound: Sound; hasChevron?: boolean };
+
 /** A sound's symbol, example word and tip. */
-export function SoundSummary({ sound }: { sound: Sound }): ReactNode {
+export function SoundSummary({ sound, hasChevron = false }: SoundSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const tip = useSoundTip(sound);
@@ -26,7 +29,10 @@ export function SoundSummary({ sound }: { sound: Sound }): ReactNode {
           </AppText>
         </View>
         <View style={styles.fill}>
-          <AppText variant="heading">{sound.exampleWord}</AppText>
+          <View style={styles.word}>
+            <AppText variant="heading">{sound.exampleWord}</AppText>
+            {hasChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
+          </View>
           {sound.isAbsentInKorean && (
             <AppText variant="caption" color="accent">
               {t("sounds.absentInKorean")}
@@ -55,7 +61,7 @@ export function SoundRow({ sound, player }: { sound: Sound; player: WordPlayer }
         onPress={() => router.push(`/sound/${sound.id}`)}
         style={styles.row}
       >
-        <SoundSummary sound={sound} />
+        <SoundSummary sound={sound} hasChevron />
       </Touchable>
       {/* A sibling of the row, because a screen reader cannot reach a control inside another. */}
       <View style={styles.playButton}>
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   fill: { flex: 1 },
+  word: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   row: { padding: SPACING.lg },
   playButton: { position: "absolute", top: SPACING.lg, right: SPACING.lg },
 });

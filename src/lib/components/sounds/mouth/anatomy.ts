@@ -109,10 +109,10 @@ export function getTeethEdges(posture: Posture): Edges {
   return [upperEdge, lowerEdge];
 }
 
-export function getUpperLip(posture: Posture): Point[] {
+function getUpperLip(posture: Posture): Point[] {
   return translatePoints(CONTOURS.upperLip, LIP_OFFSETS[posture.lips].upper);
 }
 
-export function getLowerLip(posture: Posture): Point[] {
+function getLowerLip(posture: Posture): Point[] {
   return moveWithJaw(translatePoints(CONTOURS.lowerLip, LIP_OFFSETS[posture.lips].lower), posture);
 }

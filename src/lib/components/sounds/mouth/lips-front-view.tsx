@@ -9,6 +9,7 @@ import { createOutlinePath, type Point } from "./curves";
 const SCALE = 0.72;
 const LIP_THICKNESS = 10;
 const TOOTH_HEIGHT = 14;
+const TONGUE_TIP = { cy: -4, rx: 14, ry: 13 };
 /** The opening's share of the width of the lips. */
 const OPENING_WIDTH_RATIO = 0.8;
 
@@ -36,7 +37,6 @@ export function LipsFrontView({ posture, center }: { posture: Posture; center: P
   const halfGap = Math.max(0.5, middleY - upperLipY);
   const opening = { rx: isRounded ? halfGap : halfWidth * OPENING_WIDTH_RATIO, ry: halfGap };
   const teeth = { x: -halfWidth, width: 2 * halfWidth, height: TOOTH_HEIGHT };
-  const isTongueShown = posture.tongue === "interdental";
 
   return (
     <G transform={`translate(${center.join(" ")}) scale(${SCALE})`} strokeWidth={1.5}>
@@ -50,7 +50,10 @@ export function LipsFrontView({ posture, center }: { posture: Posture; center: P
         fill={colors.tongue}
         stroke={colors.tongueOutline}
       />
-      <Ellipse {...opening} fill={isTongueShown ? colors.tongue : colors.scrim} />
+      <Ellipse {...opening} fill={colors.scrim} />
+      {posture.tongue === "interdental" && (
+        <Ellipse {...TONGUE_TIP} fill={colors.tongue} stroke={colors.tongueOutline} />
+      )}
       {!isRounded && (
         <G clipPath={`url(#${clipId})`} fill={colors.teeth} stroke={colors.skinOutline}>
           <Rect {...teeth} y={lowerTeethY - middleY} />

@@ -7,10 +7,8 @@ import { getAirflowRoute } from "./airflow";
 import {
   CONTOURS,
   getLowerJawOutline,
-  getLowerLip,
   getTongueOutline,
   getUpperJawOutline,
-  getUpperLip,
   HEAD_OUTLINE,
   moveWithJaw,
   PLACE_POSITIONS,
@@ -72,10 +70,6 @@ function VocalTract({ posture, isVelumLowered }: VocalTractProps): ReactNode {
       <G fill={colors.skinOutline} fillOpacity={0.25} stroke="none">
         <Path d={createOutlinePath(CONTOURS.palateBone)} />
         <Path d={createOutlinePath(moveWithJaw(CONTOURS.jawBone, posture))} />
-      </G>
-      <G fill={colors.tongue} fillOpacity={0.55} stroke="none">
-        <Path d={createOutlinePath(getUpperLip(posture))} />
-        <Path d={createOutlinePath(getLowerLip(posture))} />
       </G>
       <G fill={colors.teeth}>
         <Path d={createOutlinePath(moveWithJaw(CONTOURS.lowerIncisor, posture))} />
