@@ -1,6 +1,7 @@
 // Usage: npm run build:model [-- SOURCE_DIRECTORY]
 import path from "node:path";
 import type { ModelManifest } from "@/src/lib/voice/model-manifest";
+import { runCommand } from "./lib/command";
 import { MODEL_DIRECTORY } from "./lib/model-file";
 import { convertModel } from "./model/convert-model";
 import { computeSha256, PROJECT_DIRECTORY, writeFileAtomically } from "./model/files";
@@ -37,7 +38,4 @@ async function buildModel(sourceDirectory: string | undefined): Promise<void> {
   console.log(`Built ${path.relative(".", modelPath)} (${manifest.sizeBytes} bytes)`);
 }
 
-buildModel(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(() => buildModel(process.argv[2]));

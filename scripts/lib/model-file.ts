@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import manifest from "@/content/model-manifest.json";
-import { convertModel } from "@/scripts/model/convert-model";
+import { convertModel, splitFloat32Model } from "@/scripts/model/convert-model";
 import { computeSha256, PROJECT_DIRECTORY, writeFileAtomically } from "@/scripts/model/files";
 import { ensureSourceDirectory } from "@/scripts/model/source-model";
 
@@ -26,5 +26,14 @@ export async function ensureModelFile(): Promise<string> {
     );
   }
   await writeFileAtomically(modelPath, modelBytes);
+  return modelPath;
+}
+
+/** Returns the path of the float32 model with which the model file is compared. */
+export async function ensureFloat32ModelFile(): Promise<string> {
+  const modelPath = path.join(MODEL_DIRECTORY, `float32-${manifest.fileName}`);
+  if (!existsSync(modelPath)) {
+    await writeFileAtomically(modelPath, await splitFloat32Model(await ensureSourceDirectory()));
+  }
   return modelPath;
 }

@@ -6,13 +6,14 @@ import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
 import { computeSha256, PROJECT_DIRECTORY, writeFileAtomically } from "./files";
 import { readFloats } from "./onnx-graph";
 
-const SOURCE_REPOSITORY = "onnx-community/Kokoro-82M-v1.0-ONNX";
-const SOURCE_REVISION = "1939ad2a8e416c0acfeecc08a694d14ef25f2231";
+export const SOURCE_REPOSITORY = "onnx-community/Kokoro-82M-v1.0-ONNX";
+export const SOURCE_REVISION = "1939ad2a8e416c0acfeecc08a694d14ef25f2231";
 const SOURCE_FILE = "onnx/model.onnx";
 const SOURCE_URL = `https://huggingface.co/${SOURCE_REPOSITORY}/resolve/${SOURCE_REVISION}/${SOURCE_FILE}`;
 const SOURCE_SIZE_BYTES = 325_532_232;
 const SOURCE_SHA256 = "8fbea51ea711f2af382e88c833d9e288c6dc82ce5e98421ea61c058ce21a34cb";
 const DOWNLOAD_DIRECTORY = path.join(PROJECT_DIRECTORY, ".cache/kokoro");
+const VOICE_DIRECTORY = path.join(PROJECT_DIRECTORY, "node_modules/kokoro-js/voices");
 
 export class HubUnreachableError extends Error {
   override readonly name = "HubUnreachableError";
@@ -41,10 +42,10 @@ export async function readSourceModel(sourceDirectory: string): Promise<Buffer> 
   return bytes;
 }
 
-/** Returns one style vector for each phoneme count. */
-export async function readVoice(voice: VoiceName): Promise<Float32Array> {
-  const voicePath = path.join(PROJECT_DIRECTORY, "node_modules/kokoro-js/voices", `${voice}.bin`);
-  return readFloats(await readFile(voicePath));
+/** Returns the style vectors of all `voices`, one voice after another. */
+export async function readVoices(voices: readonly VoiceName[]): Promise<Float32Array> {
+  const files = voices.map((voice) => readFile(path.join(VOICE_DIRECTORY, `${voice}.bin`)));
+  return readFloats(Buffer.concat(await Promise.all(files)));
 }
 
 async function downloadSourceModel(): Promise<Buffer> {

@@ -2,7 +2,6 @@ import { onnx } from "onnx-proto";
 import type { GraphName } from "@/src/lib/device/inference-runtime";
 import { FEATURES_PER_FRAME, TIMBRE_LENGTH } from "@/src/lib/voice/model-graphs";
 import { MAX_PHONEME_COUNT, VOICE_NAMES } from "@/src/lib/voice/model-vocabulary";
-import { createFloat16Tensor } from "./float16-weights";
 import {
   createIntegerTensor,
   createNode,
@@ -16,6 +15,10 @@ const { BOOL, FLOAT, INT64 } = onnx.TensorProto.DataType;
 
 /** A style vector is a timbre vector followed by a prosody vector of the same length. */
 const STYLE_LENGTH = 2 * TIMBRE_LENGTH;
+
+export const VOICE_TABLE_NAME = "voice_table";
+/** Each voice has one style vector for each phoneme count. */
+export const VOICE_TABLE_SHAPE = [VOICE_NAMES.length, MAX_PHONEME_COUNT, STYLE_LENGTH];
 
 /** The values of the source graph at which it is cut. */
 const SOURCE_VALUES = {
@@ -55,8 +58,7 @@ export const GRAPH_SIGNATURES: Record<GraphName, GraphSignature> = {
   },
 };
 
-/** `voices` holds, for each of VOICE_NAMES, one style vector for each phoneme count. */
-export function extractEncoder(source: Graph, voices: Float32Array[]): Graph {
+export function extractEncoder(source: Graph, voiceTable: onnx.TensorProto): Graph {
   const nodes = [
     createNode("Cast", ["token_ids"], SOURCE_VALUES.tokenIds, { to: INT64 }),
     createNode("Cast", ["frame_count_overrides"], "is_overridden", { to: BOOL }),
@@ -70,7 +72,7 @@ export function extractEncoder(source: Graph, voices: Float32Array[]): Graph {
     createNode("Identity", [SOURCE_VALUES.f0], "f0"),
     createNode("Identity", [SOURCE_VALUES.energy], "energy"),
   ];
-  const graph = mergeGraphs(source, createVoiceLookup(voices), { nodes, initializers: [] });
+  const graph = mergeGraphs(source, createVoiceLookup(voiceTable), { nodes, initializers: [] });
   return extractSubgraph(graph, GRAPH_SIGNATURES.encoder);
 }
 
@@ -86,24 +88,22 @@ export function extractDecoder(source: Graph): Graph {
 }
 
 /** Defines the source graph's style input and the `timbres` output from a table of all voices. */
-function createVoiceLookup(voices: Float32Array[]): Graph {
-  const table = new Float32Array(voices.length * MAX_PHONEME_COUNT * STYLE_LENGTH);
-  voices.forEach((voice, index) => table.set(voice, index * MAX_PHONEME_COUNT * STYLE_LENGTH));
+function createVoiceLookup(voiceTable: onnx.TensorProto): Graph {
   return {
     initializers: [
-      createFloat16Tensor("voice_table", [voices.length, MAX_PHONEME_COUNT, STYLE_LENGTH], table),
+      voiceTable,
       createIntegerTensor("token_axis", 1),
       createIntegerTensor("boundary_token_count", 2),
       createIntegerTensor("last_style_index", MAX_PHONEME_COUNT - 1),
       createIntegerTensor("timbres_start", [0, 0]),
-      createIntegerTensor("timbres_end", [voices.length, TIMBRE_LENGTH]),
+      createIntegerTensor("timbres_end", [VOICE_NAMES.length, TIMBRE_LENGTH]),
     ],
     nodes: [
       createNode("Shape", ["token_ids"], "token_shape"),
       createNode("Gather", ["token_shape", "token_axis"], "token_count"),
       createNode("Sub", ["token_count", "boundary_token_count"], "phoneme_count"),
       createNode("Min", ["phoneme_count", "last_style_index"], "style_index"),
-      createNode("Gather", ["voice_table", "style_index"], "stored_styles", { axis: 1 }),
+      createNode("Gather", [voiceTable.name, "style_index"], "stored_styles", { axis: 1 }),
       createNode("Cast", ["stored_styles"], "styles", { to: FLOAT }),
       createNode("Slice", ["styles", "timbres_start", "timbres_end"], "timbres"),
       createNode("Cast", ["voice_index"], "integer_voice_index", { to: INT64 }),
