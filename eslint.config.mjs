@@ -84,8 +84,8 @@ export default defineConfig([
   },
   {
     files: TEST_FILES,
-    extends: [tseslint.configs.disableTypeChecked],
     rules: {
+      ...tseslint.configs.disableTypeChecked.rules,
       "@typescript-eslint/explicit-function-return-type": "off",
       "@typescript-eslint/no-floating-promises": "error",
     },

@@ -76,7 +76,7 @@ export async function createServices(device: DeviceServices): Promise<Services> 
     createModelDownload(dependencies),
     openAudioLibrary({ ...dependencies, audioVersion }),
   ]);
-  const ownVoice = createOwnVoice(dependencies);
+  const ownVoice = createOwnVoice({ ...dependencies, audioVersion });
   const recognition = createRecognition(dependencies);
 
   return {

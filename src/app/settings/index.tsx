@@ -8,7 +8,7 @@ import { ListSection } from "@/src/lib/components/list-section";
 import { Screen } from "@/src/lib/components/screen";
 import { AppearanceSection } from "@/src/lib/components/settings/appearance-section";
 import { ModelRow } from "@/src/lib/components/model/model-row";
-import { RecognitionRows } from "@/src/lib/components/recognition/recognition-rows";
+import { RecognitionSection } from "@/src/lib/components/recognition/recognition-section";
 import { ReminderSection } from "@/src/lib/components/settings/reminder-section";
 import { VoiceProfileRow } from "@/src/lib/components/settings/voice-profile-row";
 
@@ -23,9 +23,7 @@ export default function SettingsRoute(): ReactNode {
         <VoiceProfileRow />
         <ModelRow />
       </ListSection>
-      <ListSection title={t("settings.recognition")}>
-        <RecognitionRows />
-      </ListSection>
+      <RecognitionSection />
       <ListSection title={t("settings.information")}>
         <PageRow page="data" icon="chart-box-outline" />
         <PageRow page="privacy" icon="shield-check-outline" />
