@@ -42,7 +42,11 @@ function splitWords(text: string): string[] {
 
 /** A yes/no question rises. Text without closing punctuation shows one by its word order. */
 function inferFinalTone(text: string): FinalTone {
-  const lastSentence = text.split(/(?<=[.!?]) (?=\p{L})/u).at(-1) ?? "";
+  const tokens = splitWords(text);
+  const endIndex = tokens
+    .slice(0, -1)
+    .findLastIndex((token) => /[.!?]$/.test(token) && !isAbbreviation(token));
+  const lastSentence = tokens.slice(endIndex + 1).join(" ");
   const clauses = lastSentence.split(/[,;:] /).map((clause) => spellOutText(clause).join(" "));
   const lastClause = clauses[clauses.length - 1];
   if (/[.!]["')]*$/.test(text) && !/\?!+$/.test(text)) return "fall";

@@ -41,8 +41,7 @@ export function spellOutText(text: string): string[] {
     .normalize("NFKD")
     .replace(/\p{M}/gu, "")
     .toLowerCase()
-    .replace(/(?<=\d),(?=\d{3})/g, "")
-    .replace(/\$(\d+)(?:\.(\d\d))?/g, (_, dollars: string, cents: string = "00") =>
+    .replace(/\$(\d+(?:,\d{3})*)(?:\.(\d\d))?/g, (_, dollars: string, cents: string = "00") =>
       spellOutPrice(dollars, Number(cents)),
     )
     .replace(/(\d{1,2}):(\d\d)/g, (_, hour: string, minute: string) =>
@@ -53,7 +52,7 @@ export function spellOutText(text: string): string[] {
     .replace(/\b(1[1-9]|20(?!0))(\d\d)\b/g, (_, century: string, year: string) =>
       spellOutDigitPairs(century, year, "hundred"),
     )
-    .replace(/\d+/g, (digits) => ` ${spellOutInteger(digits)} `)
+    .replace(/\d+(?:,\d{3})*/g, (numeral) => ` ${spellOutInteger(numeral)} `)
     .replace(/[%&+=@°]/g, (symbol) => ` ${SYMBOL_NAMES[symbol]} `);
   // The dictionary lists the name of a letter with a full stop: "a." in "a.m.".
   const words =
@@ -61,7 +60,8 @@ export function spellOutText(text: string): string[] {
   return words.map((word) => ABBREVIATIONS.get(word) ?? word);
 }
 
-function spellOutInteger(digits: string): string {
+function spellOutInteger(numeral: string): string {
+  const digits = numeral.replaceAll(",", "");
   const isIdentifier = digits.startsWith("0") || digits.length > MAX_CARDINAL_DIGIT_COUNT;
   return isIdentifier ? [...digits].map((digit) => toWords(digit)).join(" ") : toWords(digits);
 }

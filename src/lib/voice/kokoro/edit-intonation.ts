@@ -18,9 +18,11 @@ const MIN_VOICED_HZ = 40;
 // Levels are in semitones from the median F0 of the sentence.
 /** Lower than this the voices creak, and a learner hears no pitch to imitate. */
 const FLOOR_LEVEL = -5;
-const ACCENT_LEVEL = 3.5;
-/** A stressed word stands out only if the other words stay below it, so their excess is halved. */
-const UNSTRESSED_LIMIT_LEVEL = 1;
+/** Accents get lower from the start of a sentence to its end. */
+const START_ACCENT_LEVEL = 6;
+const END_ACCENT_LEVEL = 3.5;
+/** A stressed word stands out only if the others keep just this share of their height above 0. */
+const UNSTRESSED_HEIGHT_RATIO = 0.3;
 const RISE_START_LEVEL = -2;
 const RISE_END_LEVEL = 7;
 
@@ -79,9 +81,12 @@ function getPeakIndex(phonemes: PhonemeSpan[]): number {
 
 function addAccents(levels: Levels, peakIndexes: number[]): Levels {
   if (peakIndexes.length === 0) return levels;
-  let edited: Levels = levels.map((level) => Math.min(level, (level + UNSTRESSED_LIMIT_LEVEL) / 2));
+  let edited: Levels = levels.map((level) => Math.min(level, level * UNSTRESSED_HEIGHT_RATIO));
   for (const peakIndex of peakIndexes) {
-    const peakLevel = Math.max(ACCENT_LEVEL, measureLevel(levels, peakIndex));
+    const peakLevel = Math.max(
+      interpolate(START_ACCENT_LEVEL, END_ACCENT_LEVEL, peakIndex / levels.length),
+      measureLevel(levels, peakIndex),
+    );
     const height = Math.max(0, peakLevel - measureLevel(edited, peakIndex));
     edited = edited.map((level, index) => level + height * getAccentWeight(index - peakIndex));
   }

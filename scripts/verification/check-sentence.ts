@@ -1,0 +1,111 @@
+import type { NativeReference } from "@/scripts/content/build-sentence";
+import {
+  findSounds,
+  getGaps,
+  getSpanSeconds,
+  MIN_PAUSE_SECONDS,
+} from "@/scripts/content/measure-timing";
+import { spellOutText } from "@/scripts/content/spell-out";
+import type { Judges } from "@/scripts/lib/judges";
+import { computeMedian, computeQuantile, convertHzToSemitones } from "@/src/lib/analysis/math";
+import { analyzeRecording } from "@/src/lib/analysis/recording-analyzer";
+import { prepareReference } from "@/src/lib/analysis/reference";
+import type { Sentence } from "@/src/lib/content/types";
+import { findNucleusWordIndex, findStressedVowel } from "@/src/lib/voice/kokoro/edit-intonation";
+import { locatePhonemes } from "@/src/lib/voice/kokoro/sentence-tokens";
+import { getDefinedValues, getMaxFormantHz } from "./acoustic-measures";
+import { findTranscriptFault } from "./transcription";
+
+/** Listeners hear an excursion of this size as an accent. */
+const MIN_ACCENT_SEMITONES = 1.5;
+/** From the last stressed vowel to the end of the sentence. */
+const MIN_FINAL_TONE_SEMITONES = 3;
+/** The end of a sentence is its last 80 ms of pitch. */
+const FINAL_VALUE_COUNT = 8;
+const MIN_SELF_SCORE = 95;
+
+/** Returns the first check that the native audio of a sentence fails, or null. */
+export async function findSentenceFault(
+  judges: Judges,
+  reference: NativeReference,
+  pairWords: string[],
+): Promise<string | null> {
+  const { sentence, audio } = reference;
+  const { pitchHz } = await judges.measureAcoustics(audio, getMaxFormantHz(sentence.voice));
+  return (
+    findPauseFault(reference) ??
+    findStressFault(sentence, pitchHz) ??
+    findFinalToneFault(sentence, pitchHz) ??
+    (await findSelfScoreFault(reference)) ??
+    (await findTranscriptFault(judges, audio, sentence.text)) ??
+    (await findPairWordFault(judges, reference, pairWords))
+  );
+}
+
+export async function measureLowestSelfScore({
+  sentence,
+  audio,
+}: NativeReference): Promise<number> {
+  const analysis = analyzeRecording(audio, await prepareReference(sentence, audio));
+  if (analysis.status !== "measured" || analysis.measurement === null) return 0;
+  return Math.min(...Object.values(analysis.measurement.scores));
+}
+
+function findPauseFault({ sentence, audio }: NativeReference): string | null {
+  const gaps = getGaps(findSounds(audio)).filter((gap) => getSpanSeconds(gap) >= MIN_PAUSE_SECONDS);
+  const [actual, expected] = [gaps, sentence.referenceProsody.pauses].map((spans) =>
+    spans.map((span) => span.startSeconds).join(", "),
+  );
+  return actual === expected ? null : `pauses start at [${actual}] s; expected [${expected}] s`;
+}
+
+export function findStressFault(sentence: Sentence, pitchHz: number[]): string | null {
+  const medianHz = computeMedian(pitchHz.filter((value) => value > 0));
+  // A rise starts low, and is itself the accent of its word.
+  const riseWordIndex = sentence.finalTone === "rise" ? findNucleusWordIndex(sentence) : null;
+  for (const [index, word] of sentence.words.entries()) {
+    if (!word.isStressed || index === riseWordIndex) continue;
+    const peakHz = computeQuantile(getVowelPitch(sentence, index, pitchHz), 0.9);
+    const semitones = convertHzToSemitones(peakHz / medianHz);
+    if (semitones < MIN_ACCENT_SEMITONES) {
+      return `"${word.text}" peaks ${semitones.toFixed(1)} semitones above the median`;
+    }
+  }
+  return null;
+}
+
+export function findFinalToneFault(sentence: Sentence, pitchHz: number[]): string | null {
+  const isRise = sentence.finalTone === "rise";
+  const nucleusValues = getVowelPitch(sentence, findNucleusWordIndex(sentence), pitchHz);
+  const startHz = computeQuantile(nucleusValues, isRise ? 0.1 : 0.9);
+  const endHz = computeMedian(pitchHz.filter((value) => value > 0).slice(-FINAL_VALUE_COUNT));
+  const semitones = nucleusValues.length === 0 ? 0 : convertHzToSemitones(endHz / startHz);
+  if ((isRise ? semitones : -semitones) >= MIN_FINAL_TONE_SEMITONES) return null;
+  return `the final ${sentence.finalTone} moves ${semitones.toFixed(1)} semitones`;
+}
+
+async function findSelfScoreFault(reference: NativeReference): Promise<string | null> {
+  const score = await measureLowestSelfScore(reference);
+  return score >= MIN_SELF_SCORE ? null : `the audio scores ${score} against itself`;
+}
+
+/** The sentence must be likelier than the same sentence with one pair word in place of the other. */
+async function findPairWordFault(
+  judges: Judges,
+  { sentence, audio }: NativeReference,
+  pairWords: string[],
+): Promise<string | null> {
+  const words = spellOutText(sentence.text);
+  const spellings = pairWords.map((word) => word.toLowerCase());
+  const variants = spellings.map((spelling, index) =>
+    words.map((word) => (word === spelling ? spellings[1 - index] : word)),
+  );
+  const candidates = [words, ...variants].map((candidate) => candidate.join(" "));
+  const [expected, ...others] = await judges.scoreCandidates("wav2vec2", audio, candidates);
+  const index = others.findIndex((other) => other >= expected);
+  return index === -1 ? null : `wav2vec2 takes "${spellings[index]}" for "${spellings[1 - index]}"`;
+}
+
+function getVowelPitch(sentence: Sentence, wordIndex: number, pitchHz: number[]): number[] {
+  return getDefinedValues(pitchHz, findStressedVowel(locatePhonemes(sentence)[wordIndex]));
+}

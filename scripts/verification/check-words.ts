@@ -1,0 +1,88 @@
+import type { Judges } from "@/scripts/lib/judges";
+import { computeMean } from "@/src/lib/analysis/math";
+import { countSyllables, PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
+import { findStressedVowel } from "@/src/lib/voice/kokoro/edit-intonation";
+import { FRAME_SECONDS, locatePhonemes } from "@/src/lib/voice/kokoro/sentence-tokens";
+import { countCarrierFrames, createCarrierScript } from "@/src/lib/voice/kokoro/word-audio";
+import { getMaxFormantHz, measureNuclei, measureVowel, type Vowel } from "./acoustic-measures";
+import { measureMargin, type WordClip } from "./word-clips";
+
+/** In natural log-likelihood: the right word is about seven times as likely as the other. */
+const MIN_MARGIN = 2;
+/** Listeners notice a change of about 0.3 Bark in a vowel's formants. */
+const MIN_FORMANT_DISTANCE_BARK = 0.6;
+/** Formants are measured in this interval from the vowel's start, after the onset's transition. */
+const STEADY_VOWEL_SECONDS = { start: 0.05, end: 0.12 };
+
+/** In each of these contrasts the first vowel is the longer one. */
+const LENGTH_CONTRASTS = ["iɪ", "æɛ", "uʊ", "ɑʌ"];
+
+/** Returns 1 if the stressed vowel of `phonemes` should be the longer, -1 if the shorter, or 0. */
+export function compareVowelLengths(phonemes: string, otherPhonemes: string): number {
+  const [vowel, otherVowel] = [phonemes, otherPhonemes].map(getStressedVowel);
+  if (LENGTH_CONTRASTS.includes(vowel + otherVowel)) return 1;
+  return LENGTH_CONTRASTS.includes(otherVowel + vowel) ? -1 : 0;
+}
+
+/** Runs the cheap checks, which need one clip. Returns null if it passes. */
+export async function findClipFault(judges: Judges, clip: WordClip): Promise<string | null> {
+  if (await hasAddedVowel(judges, clip)) return `"${clip.candidates[0]}" has an added vowel`;
+  const margin = await measureMargin(judges, "wav2vec2", clip);
+  return margin > MIN_MARGIN
+    ? null
+    : `"${clip.candidates[0]}" has wav2vec2 margin ${margin.toFixed(1)}`;
+}
+
+/** Runs the checks that compare a voice's two clips. Returns null if they pass. */
+export async function findContrastFault(judges: Judges, clips: WordClip[]): Promise<string | null> {
+  const vowelFault = await findVowelFault(judges, clips);
+  if (vowelFault !== null) return vowelFault;
+  const margins = await Promise.all(
+    clips.map((clip) => measureMargin(judges, "whisper-base", clip)),
+  );
+  // Whisper prefers a common word whatever it hears. That bias cancels in the mean of both margins.
+  const isToldApart = Math.min(...margins) > 0 || computeMean(margins) > MIN_MARGIN;
+  return isToldApart
+    ? null
+    : `whisper-base margins ${margins.map((margin) => margin.toFixed(1)).join(", ")}`;
+}
+
+export async function hasAddedVowel(
+  judges: Judges,
+  { audio, plan }: Pick<WordClip, "audio" | "plan">,
+): Promise<boolean> {
+  const acoustics = await judges.measureAcoustics(audio, getMaxFormantHz(plan.voice));
+  return measureNuclei(acoustics).length > countSyllables(plan.phonemes);
+}
+
+async function findVowelFault(judges: Judges, clips: WordClip[]): Promise<string | null> {
+  const [phonemes, otherPhonemes] = clips.map((clip) => clip.plan.phonemes);
+  if (getStressedVowel(phonemes) === getStressedVowel(otherPhonemes)) return null;
+
+  const [vowel, other] = await Promise.all(clips.map((clip) => measureClipVowel(judges, clip)));
+  const distanceBark = Math.hypot(
+    vowel.firstFormantBark - other.firstFormantBark,
+    vowel.secondFormantBark - other.secondFormantBark,
+  );
+  if (distanceBark < MIN_FORMANT_DISTANCE_BARK) {
+    return `the vowels are ${distanceBark.toFixed(2)} Bark apart`;
+  }
+  const extraSeconds = vowel.durationSeconds - other.durationSeconds;
+  const isReversed = extraSeconds * compareVowelLengths(phonemes, otherPhonemes) < 0;
+  return isReversed ? "the short vowel lasts longer than the long one" : null;
+}
+
+async function measureClipVowel(judges: Judges, { audio, plan }: WordClip): Promise<Vowel> {
+  const words = locatePhonemes({ ...plan, ...createCarrierScript(plan.phonemes) });
+  const startSeconds =
+    findStressedVowel(words[words.length - 1]).startSeconds -
+    countCarrierFrames(plan.frameCounts) * FRAME_SECONDS;
+  return measureVowel(await judges.measureAcoustics(audio, getMaxFormantHz(plan.voice)), {
+    startSeconds: startSeconds + STEADY_VOWEL_SECONDS.start,
+    endSeconds: startSeconds + STEADY_VOWEL_SECONDS.end,
+  });
+}
+
+function getStressedVowel(phonemes: string): string {
+  return phonemes[phonemes.indexOf(PRIMARY_STRESS) + 1];
+}
