@@ -10,7 +10,9 @@ import parselmouth
 import torch
 import transformers
 from acoustics import measure_acoustics
+from praat import resynthesize_sound, track_pitch
 from recognizers import SAMPLE_RATE, load_recognizer
+from speaker_embedding import embed_speaker
 
 
 def handle_request(request: dict[str, Any]) -> object:
@@ -24,6 +26,13 @@ def handle_request(request: dict[str, Any]) -> object:
         case "measure":
             sound = parselmouth.Sound(samples, SAMPLE_RATE)
             return measure_acoustics(sound, request["maxFormantHz"])
+        case "pitch":
+            return track_pitch(parselmouth.Sound(samples, SAMPLE_RATE))
+        case "resynthesize":
+            sound = resynthesize_sound(parselmouth.Sound(samples, SAMPLE_RATE), request["edit"])
+            return base64.b64encode(sound.values[0].astype(np.float32).tobytes()).decode()
+        case "embed":
+            return embed_speaker(samples)
         case task:
             raise ValueError(f"unknown task {task!r}")
 

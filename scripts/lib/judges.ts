@@ -19,6 +19,12 @@ export type Acoustics = Record<
   number[]
 >;
 
+/** A change that Praat makes to recorded speech. Contours are in semitones from its median pitch. */
+export type SpeechEdit =
+  | { type: "lengthen" | "scale-contour"; factor: number }
+  | { type: "impose-contour"; timesSeconds: number[]; semitones: number[] }
+  | { type: "child" };
+
 export interface Judges {
   transcribeAudio(recognizer: RecognizerName, audio: PcmAudio): Promise<string>;
   /**
@@ -31,6 +37,11 @@ export interface Judges {
     candidates: string[],
   ): Promise<number[]>;
   measureAcoustics(audio: PcmAudio, maxFormantHz: number): Promise<Acoustics>;
+  /** Praat's own frames, 10 ms apart from `startSeconds`. 0 is unvoiced. */
+  trackPitch(audio: PcmAudio): Promise<{ startSeconds: number; pitchHz: number[] }>;
+  resynthesizeSpeech(audio: PcmAudio, edit: SpeechEdit): Promise<PcmAudio>;
+  /** Returns the CAM++ speaker embedding, which has unit length. */
+  embedSpeaker(audio: PcmAudio): Promise<number[]>;
 }
 
 type JudgeProcess = { sendRequest(request: object): Promise<unknown>; closeInput(): void };
@@ -58,6 +69,13 @@ export async function runWithJudges<Result>(
         requestVerdict(audio, { task: "score", recognizer, candidates }),
       measureAcoustics: (audio, maxFormantHz) =>
         requestVerdict(audio, { task: "measure", maxFormantHz }),
+      trackPitch: (audio) => requestVerdict(audio, { task: "pitch" }),
+      resynthesizeSpeech: async (audio, edit) => {
+        const base64 = await requestVerdict<string>(audio, { task: "resynthesize", edit });
+        const { buffer } = new Uint8Array(Buffer.from(base64, "base64"));
+        return { samples: new Float32Array(buffer), sampleRate: JUDGE_SAMPLE_RATE_HZ };
+      },
+      embedSpeaker: (audio) => requestVerdict(audio, { task: "embed" }),
     });
   } finally {
     judgeProcess?.closeInput();

@@ -1,160 +1,148 @@
+import { createAlignmentStates, type AlignmentState } from "./alignment-states";
 import { computeCepstralVectors } from "./cepstra";
 import type { DetectedSpeech } from "./detect-speech";
 import {
-  computeCostRows,
-  createStates,
+  computeCostRow,
   findCheapestPath,
   type CostRow,
-  type Observations,
-  type State,
+  type Observation,
   type StatePath,
 } from "./dtw";
 import type { FrameFeatures } from "./frame-features";
-import { countFrames, type FrameRange } from "./frames";
-import { clamp, computeColumnMeans, computeMean, createArray } from "./math";
+import { getOuterRange, type FrameRange } from "./frames";
+import { computeColumnMeans, computeMean, computeMedian, createArray } from "./math";
+import { createObservations } from "./observations";
 import type { Reference } from "./reference";
-import { computeMatchedFloors, measureSpectralProfile } from "./spectral-profile";
+import { measureNoiseMask } from "./noise-mask";
 
-const MARGIN_FRAMES = 30;
-const COARSE_FRAMES = 3;
-const BAND_RADIUS = 3;
-const BAND_STATES = 6;
-const MAX_STEP = 3;
+/** The search covers the detected speech and this many frames on each side. */
+const MARGIN_FRAMES = 40;
+/** The first pass compares every block of this many frames with every other. */
+const BLOCK_FRAMES = 3;
+/** The second pass compares single frames within this distance of the first pass's path. */
+const BAND_RADIUS_BLOCKS = 3;
+const BAND_RADIUS_STATES = 8;
+/** A learner may say any part this many times as fast as the reference. */
+const MAX_LOCAL_SPEED = 3;
 const GAP_ENTRY_COST = 1.5;
-const SILENCE_COST = 0.25;
-const FILLER_COST = 0.9;
-const QUIET_RANGE_DB = 25;
-const QUIET_NOISE_MARGIN_DB = 6;
-const GAP_RAMP_DB = 12;
-const GAP_RAMP_OFFSET = 0.3;
 
 export type Alignment = {
-  /** The reference frame that each learner frame matches; null in a gap and outside the sentence. */
+  /** The reference frame that each learner frame matches; null between and around the words. */
   referenceFrames: (number | null)[];
   /** The learner's frames for each word. */
   wordRanges: FrameRange[];
-  coarse: CoarseAlignment;
-  quietDbfs: number;
-  fine: any;
+  blockAlignment: BlockAlignment;
 };
 
-export type CoarseAlignment = { states: State[]; rows: CostRow[]; path: StatePath };
+export type BlockAlignment = { states: AlignmentState[]; rows: CostRow[]; path: StatePath };
 
+type Template = { vectors: number[][]; wordRanges: FrameRange[]; maxAdvance: number };
+
+/** Aligns a recording that has speech with the reference, by the sounds alone. */
 export function alignRecording(
   features: FrameFeatures,
   speech: DetectedSpeech,
-  reference: Reference,
+  { vocalTracts, wordRanges }: Reference,
 ): Alignment {
-  const { speechRanges } = speech;
-  const start = Math.max(0, speechRanges[0].start - MARGIN_FRAMES);
-  const end = speechRanges[speechRanges.length - 1].end + MARGIN_FRAMES;
-  const profile = measureSpectralProfile(features, speech);
-  const quietDbfs = Math.max(
-    speech.speechDbfs - QUIET_RANGE_DB,
-    speech.noiseDbfs + QUIET_NOISE_MARGIN_DB,
-  );
-  const observations: Observations = {
-    vectors: computeCepstralVectors(
-      features.spectra.slice(start, end),
-      computeMatchedFloors(profile, profile.speechPowers).learnerFloors,
-      speechRanges.map((range) => ({ start: range.start - start, end: range.end - start })),
-    ),
-    gapCosts: features.levelsDbfs
-      .slice(start, end)
-      .map(
-        (level) =>
-          SILENCE_COST +
-          (FILLER_COST - SILENCE_COST) *
-            clamp((level - quietDbfs) / GAP_RAMP_DB + GAP_RAMP_OFFSET, 0, 1),
-      ),
-  };
-  const blocks = splitRange({ start: 0, end: observations.vectors.length });
-  const coarseObservations = {
-    vectors: blocks.map((block) => averageVectors(observations.vectors, block)),
-    gapCosts: blocks.map((block) =>
-      computeMean(observations.gapCosts.slice(block.start, block.end)),
-    ),
-  };
-  const wordBlocks = reference.wordRanges.map(splitRange);
-  const maxStep = Math.max(MAX_STEP, Math.ceil((2 * wordBlocks.flat().length) / blocks.length));
-  const candidates = reference.voices.map(({ spectra, speechPowers }) => {
-    const floors = computeMatchedFloors(profile, speechPowers).referenceFloors;
-    const vectors = computeCepstralVectors(spectra, floors, reference.wordRanges);
-    const states = createStates(
-      wordBlocks.map((word) =>
-        word.map((block) => ({
-          vector: averageVectors(vectors, block),
-          referenceFrame: block.start,
-        })),
-      ),
-      maxStep,
-      GAP_ENTRY_COST / COARSE_FRAMES,
-    );
-    const rows = computeCostRows(coarseObservations, states, () => ({
-      start: 0,
-      end: states.length,
-    }));
-    return { vectors, states, rows, path: findCheapestPath(rows, states) };
-  });
-  const coarse = candidates.reduce((a, b) => (b.path.cost < a.path.cost ? b : a));
-  const states = createStates(
-    reference.wordRanges.map((word) =>
-      createArray(word.end - word.start, (index) => ({
-        vector: coarse.vectors[word.start + index],
-        referenceFrame: word.start + index,
-      })),
-    ),
-    maxStep,
-    GAP_ENTRY_COST,
-  );
-  const firstState: number[] = [];
-  states.forEach((s, i) => {
-    firstState[s.referenceFrame] ??= i;
-  });
-  const centres = coarse.path.stateIndexes.map((i) => firstState[coarse.states[i].referenceFrame]);
-  const rows = computeCostRows(observations, states, (frame) => {
-    const block = Math.floor((frame * blocks.length) / observations.vectors.length);
-    return {
-      start: Math.max(0, (centres[block - BAND_RADIUS] ?? 0) - BAND_STATES),
-      end: Math.min(
-        states.length,
-        (centres[block + BAND_RADIUS] ?? Infinity) + COARSE_FRAMES + BAND_STATES,
-      ),
-    };
-  });
-  const { stateIndexes } = findCheapestPath(rows, states);
-  const path = stateIndexes.map((index) => states[index]);
-  const referenceFrames = features.levelsDbfs.map((_, frame) =>
-    path[frame - start]?.vector ? path[frame - start].referenceFrame : null,
-  );
-  let frame = 0;
-  const wordRanges = reference.wordRanges.map((_, wordIndex) => {
-    while (path[frame]?.wordIndex === wordIndex && !path[frame].vector) frame++;
-    const wordStart = frame;
-    while (path[frame]?.wordIndex === wordIndex) frame++;
-    return { start: start + wordStart, end: start + frame };
+  const { start, end } = getOuterRange(speech.speechRanges);
+  const range = { start: Math.max(0, start - MARGIN_FRAMES), end: end + MARGIN_FRAMES };
+  const mask = measureNoiseMask(features, speech);
+  const observations = createObservations(features, speech, mask.learnerFloors, range);
+  const blocks = averageObservations(observations);
+  // However short the recording, a path through all the words must exist.
+  const meanSpeed =
+    wordRanges.flatMap((word) => splitRange(word, BLOCK_FRAMES)).length / blocks.length;
+  const maxAdvance = Math.max(MAX_LOCAL_SPEED, Math.ceil(2 * meanSpeed));
+
+  const pitchHz = computeMedian(speech.pitchHz.filter((value) => value > 0));
+  const { template, blockAlignment } = vocalTracts
+    .filter((tract) => pitchHz >= tract.minPitchHz && pitchHz < tract.maxPitchHz)
+    .map(({ spectra, meanPowers }) => {
+      const floors = meanPowers.map((power, band) => power * mask.relativeFloors[band]);
+      const vectors = computeCepstralVectors(spectra, floors, wordRanges);
+      const template = { vectors, wordRanges, maxAdvance };
+      return { template, blockAlignment: alignBlocks(blocks, template) };
+    })
+    .reduce((a, b) => (b.blockAlignment.path.cost < a.blockAlignment.path.cost ? b : a));
+
+  const path = alignFrames(observations, template, blockAlignment);
+  const referenceFrames = features.levelsDbfs.map((): number | null => null);
+  path.forEach((state, index) => {
+    if (state.vector) referenceFrames[range.start + index] = state.referenceFrame;
   });
   return {
     referenceFrames,
-    wordRanges,
-    coarse,
-    quietDbfs,
-    fine: {
-      warp: candidates.indexOf(coarse),
-      start,
-      costs: stateIndexes.map((s, i) => rows[i].costs[s - rows[i].start]),
-      vectors: observations.vectors,
-      referenceVectors: coarse.vectors,
-    },
+    wordRanges: findWordRanges(path, wordRanges.length, range.start),
+    blockAlignment,
   };
 }
 
-function splitRange({ start, end }: FrameRange): FrameRange[] {
-  const count = Math.max(1, Math.floor((end - start) / COARSE_FRAMES));
-  const getEdge = (index: number): number => start + Math.round((index * (end - start)) / count);
-  return createArray(count, (index) => ({ start: getEdge(index), end: getEdge(index + 1) }));
+function alignBlocks(blocks: Observation[], template: Template): BlockAlignment {
+  const states = createStates(template, BLOCK_FRAMES);
+  const rows = blocks.map((block) => computeCostRow(block, states));
+  return { states, rows, path: findCheapestPath(rows, states) };
 }
 
-function averageVectors(vectors: number[][], { start, end }: FrameRange): number[] {
-  return computeColumnMeans(vectors.slice(start, end), vectors[start].length);
+/** Returns the state of each observation. */
+function alignFrames(
+  observations: Observation[],
+  template: Template,
+  { path: blockPath, states: blockStates }: BlockAlignment,
+): AlignmentState[] {
+  const states = createStates(template, 1);
+  let stateIndex = 0;
+  const centres = blockPath.stateIndexes.map((index) => {
+    while (states[stateIndex].referenceFrame < blockStates[index].referenceFrame) stateIndex++;
+    return stateIndex;
+  });
+  const rows = observations.map((observation, frame) => {
+    const block = Math.floor((frame * centres.length) / observations.length);
+    const lowest = centres[block - BAND_RADIUS_BLOCKS] ?? 0;
+    const highest = centres[block + BAND_RADIUS_BLOCKS] ?? states.length;
+    return computeCostRow(observation, states, {
+      start: Math.max(0, lowest - BAND_RADIUS_STATES),
+      end: Math.min(states.length, highest + BAND_RADIUS_STATES),
+    });
+  });
+  return findCheapestPath(rows, states).stateIndexes.map((index) => states[index]);
+}
+
+function createStates(template: Template, blockFrames: number): AlignmentState[] {
+  return createAlignmentStates({
+    wordBlocks: template.wordRanges.map((word) => splitRange(word, blockFrames)),
+    getVector: ({ start, end }) => averageVectors(template.vectors.slice(start, end)),
+    maxAdvance: template.maxAdvance,
+    gapEntryCost: GAP_ENTRY_COST / blockFrames,
+  });
+}
+
+function findWordRanges(path: AlignmentState[], wordCount: number, offset: number): FrameRange[] {
+  let index = 0;
+  return createArray(wordCount, (wordIndex) => {
+    while (path[index]?.wordIndex === wordIndex && path[index].vector === null) index++;
+    const start = offset + index;
+    while (path[index]?.wordIndex === wordIndex) index++;
+    return { start, end: offset + index };
+  });
+}
+
+function averageObservations(observations: Observation[]): Observation[] {
+  return splitRange({ start: 0, end: observations.length }, BLOCK_FRAMES).map(({ start, end }) => {
+    const block = observations.slice(start, end);
+    return {
+      vector: averageVectors(block.map((observation) => observation.vector)),
+      gapCost: computeMean(block.map((observation) => observation.gapCost)),
+    };
+  });
+}
+
+function averageVectors(vectors: number[][]): number[] {
+  return vectors.length === 1 ? vectors[0] : computeColumnMeans(vectors, vectors[0].length);
+}
+
+/** Splits a range evenly into blocks of at least `blockFrames` frames, or into one block. */
+function splitRange({ start, end }: FrameRange, blockFrames: number): FrameRange[] {
+  const count = Math.max(1, Math.floor((end - start) / blockFrames));
+  const getEdge = (index: number): number => start + Math.round((index * (end - start)) / count);
+  return createArray(count, (index) => ({ start: getEdge(index), end: getEdge(index + 1) }));
 }

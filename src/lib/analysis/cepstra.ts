@@ -2,11 +2,10 @@ import { selectFrames, type FrameRange } from "./frames";
 import { computeColumnMeans, computeDotProduct, createArray } from "./math";
 import { BAND_COUNT } from "./mel-spectrum";
 
-const CEPSTRUM_LENGTH = 10;
+const CEPSTRUM_LENGTH = 12;
 const DELTA_RADIUS_FRAMES = 2;
-const DELTA_WEIGHT = 0.8;
-const NORM_POWER = 1;
-const UNIT_BIAS = 0;
+/** Higher orders tell more of the speaker than of the sound. This order has half the weight. */
+const HALF_WEIGHT_ORDER = 10;
 
 const DCT_ROWS = createArray(CEPSTRUM_LENGTH, (order) =>
   createArray(BAND_COUNT, (band) => Math.cos((Math.PI * order * (band + 0.5)) / BAND_COUNT)),
@@ -27,8 +26,8 @@ export function computeCepstralVectors(
   const speechVectors = selectFrames(vectors, speechRanges);
   const means = computeColumnMeans(speechVectors, 2 * CEPSTRUM_LENGTH);
   const scales = means.map((mean, column) => {
-    const weight = column < CEPSTRUM_LENGTH ? 1 : DELTA_WEIGHT;
-    return weight / (computeDeviation(speechVectors, column, mean) || 1) ** NORM_POWER;
+    const weight = 1 / (1 + (column % CEPSTRUM_LENGTH) / HALF_WEIGHT_ORDER);
+    return weight / (computeDeviation(speechVectors, column, mean) || 1);
   });
   for (const vector of vectors) normalizeVector(vector, means, scales);
   return vectors;
@@ -69,6 +68,6 @@ function normalizeVector(vector: number[], means: number[], scales: number[]): v
   for (let index = 0; index < length; index++) {
     vector[index] = (vector[index] - means[index]) * scales[index];
   }
-  const norm = Math.sqrt(computeDotProduct(vector, vector, 0) + UNIT_BIAS) || 1;
+  const norm = Math.sqrt(computeDotProduct(vector, vector, 0)) || 1;
   for (let index = 0; index < length; index++) vector[index] /= norm;
 }

@@ -3,25 +3,30 @@ import { computeDotProduct, computeMedian, convertHzToSemitones, createArray } f
 
 /** Shorter runs of voicing are tracking errors or the edges of consonants. */
 const MIN_RUN_FRAMES = 4;
-/** Creak lies about an octave below the voice, and an octave error as far above it. */
-const MAX_DROP_SEMITONES = 8;
-const MAX_RISE_SEMITONES = 13;
-/** 50 ms. Removes what consonants do to the pitch and keeps the accents. */
-const SMOOTHING_SIGMA_FRAMES = 5;
+/** Creak lies about an octave below the voice. Only an octave error lies further above it. */
+const MIN_SEMITONES = -8;
+const MAX_SEMITONES = 14;
+/** 35 ms. Removes what consonants do to the pitch and keeps the accents. */
+const SMOOTHING_SIGMA_FRAMES = 3.5;
+const SMOOTHING_RADIUS = Math.ceil(2.5 * SMOOTHING_SIGMA_FRAMES);
+const SMOOTHING_KERNEL = createArray(2 * SMOOTHING_RADIUS + 1, (tap) =>
+  Math.exp(-0.5 * ((tap - SMOOTHING_RADIUS) / SMOOTHING_SIGMA_FRAMES) ** 2),
+);
 
-/** Semitones from the speaker's median, for each frame. null is unvoiced. */
-export type SparseContour = (number | null)[];
+/** Semitones from the speaker's centre. null is unvoiced. */
+export type Contour = (number | null)[];
 
-export function convertPitchToContour(pitchHz: ArrayLike<number>): SparseContour {
+/** Centres a pitch track on its median and drops the outliers. */
+export function convertPitchToContour(pitchHz: ArrayLike<number>): Contour {
   const values = Array.from(pitchHz);
   const medianHz = computeMedian(values.filter((value) => value > 0));
   return values.map((value) => {
     const semitones = convertHzToSemitones(value / medianHz);
-    return semitones > -MAX_DROP_SEMITONES && semitones < MAX_RISE_SEMITONES ? semitones : null;
+    return semitones > MIN_SEMITONES && semitones < MAX_SEMITONES ? semitones : null;
   });
 }
 
-export function removeShortRuns(contour: SparseContour): SparseContour {
+export function removeShortRuns(contour: Contour): Contour {
   const cleaned = contour.slice();
   for (const { start, end } of findRuns(contour.length, (frame) => contour[frame] !== null)) {
     if (end - start < MIN_RUN_FRAMES) cleaned.fill(null, start, end);
@@ -30,7 +35,7 @@ export function removeShortRuns(contour: SparseContour): SparseContour {
 }
 
 /** Fills gaps linearly and holds the first and last value. A contour with no value becomes flat. */
-export function interpolateContour(contour: SparseContour): number[] {
+export function interpolateContour(contour: Contour): number[] {
   const filled = contour.map((value) => value ?? 0);
   for (const { start, end } of findRuns(contour.length, (frame) => contour[frame] === null)) {
     const before = contour[start - 1] ?? contour[end] ?? 0;
@@ -42,16 +47,17 @@ export function interpolateContour(contour: SparseContour): number[] {
   return filled;
 }
 
-/** Gaussian smoothing that holds the first and last value beyond the ends. */
-export function smoothContour(values: number[], sigma = SMOOTHING_SIGMA_FRAMES): number[] {
-  const radius = Math.ceil(2.5 * sigma);
-  const kernel = createArray(2 * radius + 1, (tap) =>
-    Math.exp(-0.5 * ((tap - radius) / sigma) ** 2),
+/** A Gaussian moving average in which each value counts by its weight. 0 where no weight is near. */
+export function smoothValues(values: number[], weights: number[] = values.map(() => 1)): number[] {
+  const padding = createArray(SMOOTHING_RADIUS, () => 0);
+  const paddedWeights = padding.concat(weights, padding);
+  const paddedProducts = padding.concat(
+    values.map((value, frame) => value * weights[frame]),
+    padding,
   );
-  const sum = kernel.reduce((a, b) => a + b);
-  const padded = createArray(radius, () => values[0]).concat(
-    values,
-    createArray(radius, () => values[values.length - 1]),
+  return values.map(
+    (_, frame) =>
+      computeDotProduct(SMOOTHING_KERNEL, paddedProducts, frame) /
+      (computeDotProduct(SMOOTHING_KERNEL, paddedWeights, frame) || 1),
   );
-  return values.map((_, frame) => computeDotProduct(kernel, padded, frame) / sum);
 }

@@ -1,13 +1,9 @@
 import type { FrameFeatures } from "./frame-features";
 import { findRuns, mergeRanges, selectFrames, type FrameRange } from "./frames";
-import { measureLevelRange } from "./levels";
-import { computeMean, convertDbToPower, convertPowerToDb } from "./math";
-import { convertPitchPathToHz, findPitchPath, type PitchPath } from "./track-pitch";
+import { averageLevels, measureLevelRange } from "./levels";
+import { convertPitchPathToHz, findPitchPath } from "./track-pitch";
+import { findVowels } from "./vowels";
 
-/** A vowel is a run of stable pitch: at least 50 ms, with small steps and clear periodicity. */
-const MIN_VOWEL_FRAMES = 5;
-const MAX_STEP_SEMITONES = 1;
-const MIN_VOWEL_STRENGTH = 0.75;
 /** Consonants are the active frames within 200 ms of a vowel. */
 const CONSONANT_REACH_FRAMES = 20;
 /** Gaps of up to 300 ms inside speech count as speech. */
@@ -36,35 +32,28 @@ export function detectSpeech({ levelsDbfs, periodicity }: FrameFeatures): Detect
   const activeDbfs = Math.max(noiseDbfs + ACTIVE_NOISE_MARGIN_DB, peakDbfs - ACTIVE_RANGE_DB);
   const isActive = (frame: number): boolean => levelsDbfs[frame] > activeDbfs;
   const pitchPath = findPitchPath(periodicity);
-  const vowelRanges = findVowelRanges(pitchPath);
+  const vowelRanges = findVowels(pitchPath, levelsDbfs, noiseDbfs).ranges;
   const isNearVowel = new Uint8Array(levelsDbfs.length);
   for (const { start, end } of vowelRanges) {
     isNearVowel.fill(1, Math.max(0, start - CONSONANT_REACH_FRAMES), end + CONSONANT_REACH_FRAMES);
+  }
+  // Creak has no stable pitch, so a loud sound that continues a vowel counts in full.
+  const loudDbfs = (peakDbfs + activeDbfs) / 2;
+  for (const run of findRuns(levelsDbfs.length, (frame) => levelsDbfs[frame] > loudDbfs)) {
+    const hasVowel = vowelRanges.some(({ start, end }) => start < run.end && end > run.start);
+    if (hasVowel) isNearVowel.fill(1, run.start, run.end);
   }
   const speechRanges = mergeRanges(
     findRuns(levelsDbfs.length, (frame) => isNearVowel[frame] === 1 && isActive(frame)),
     MAX_GAP_FRAMES,
   );
-  const speechPowers = selectFrames(levelsDbfs, speechRanges).map(convertDbToPower);
   return {
     pitchHz: convertPitchPathToHz(pitchPath),
     vowelRanges,
     speechRanges,
     activeRanges: findRuns(levelsDbfs.length, isActive),
-    speechDbfs: convertPowerToDb(computeMean(speechPowers)),
+    speechDbfs: averageLevels(selectFrames(levelsDbfs, speechRanges)),
     noiseDbfs,
     peakDbfs,
   };
-}
-
-export function findVowelRanges(pitchPath: PitchPath): FrameRange[] {
-  const continuesPitch = (frame: number): boolean => {
-    const previous = pitchPath[frame - 1];
-    const current = pitchPath[frame];
-    if (!previous || !current || current.strength < MIN_VOWEL_STRENGTH) return false;
-    return Math.abs(current.semitones - previous.semitones) <= MAX_STEP_SEMITONES;
-  };
-  return findRuns(pitchPath.length, continuesPitch)
-    .map(({ start, end }) => ({ start: start - 1, end }))
-    .filter(({ start, end }) => end - start >= MIN_VOWEL_FRAMES);
 }

@@ -1,117 +1,87 @@
+import type { AlignmentState } from "./alignment-states";
 import type { FrameRange } from "./frames";
 import { computeDotProduct } from "./math";
 
-/** Costs are in the unit of the cosine distance between two frames. */
-const STAY_COST = 0.1;
-const SKIP_COST = 0.2;
-
-/** A reference frame, or, with a null `vector`, the optional gap before word `wordIndex`. */
-export type State = {
-  vector: number[] | null;
-  wordIndex: number;
-  referenceFrame: number;
-  /** `stepCosts[i]` is the cost of arriving from the state that lies `i` states back. */
-  stepCosts: number[];
+/** A frame, or a block of frames, of the learner's recording. */
+export type Observation = {
+  vector: number[];
+  /** The cost of assigning it to a gap state. */
+  gapCost: number;
 };
 
-export type Observations = {
-  vectors: number[][];
-  /** The cost of each frame in a gap state. */
-  gapCosts: number[];
-};
-
-export type StatePath = { stateIndexes: number[]; cost: number };
-
-export type WordFrames = { vector: number[]; referenceFrame: number }[];
-
-/** Chains the words' frames, with an optional gap before, between and after the words. */
-export function createStates(words: WordFrames[], maxStep: number, gapEntryCost: number): State[] {
-  const states: State[] = [];
-  const appendState = (
-    vector: number[] | null,
-    wordIndex: number,
-    referenceFrame: number,
-  ): void => {
-    const isInnerGap = vector === null && wordIndex < words.length;
-    const stepCosts = [vector ? STAY_COST : 0];
-    let skippedCount = 0;
-    for (let size = 1; size <= states.length && skippedCount < maxStep; size++) {
-      stepCosts.push(skippedCount * SKIP_COST + (isInnerGap ? gapEntryCost : 0));
-      if (states[states.length - size].vector) skippedCount++;
-    }
-    states.push({ vector, wordIndex, referenceFrame, stepCosts });
-  };
-  words.forEach((frames, wordIndex) => {
-    appendState(null, wordIndex, frames[0].referenceFrame);
-    for (const frame of frames) appendState(frame.vector, wordIndex, frame.referenceFrame);
-  });
-  appendState(null, words.length, states[states.length - 1].referenceFrame + 1);
-  return states;
-}
-
-/** `costs[i]` belongs to state `start + i`. The states outside are not searched. */
+/** `costs[i]` is one observation's cost in state `start + i`. Other states are not searched. */
 export type CostRow = { start: number; costs: Float32Array };
 
-export function computeCostRows(
-  { vectors, gapCosts }: Observations,
-  states: State[],
-  getBand: (frame: number) => FrameRange,
-): CostRow[] {
-  return vectors.map((vector, frame) => {
-    const { start, end } = getBand(frame);
-    const costs = new Float32Array(end - start);
-    for (let index = start; index < end; index++) {
-      const stateVector = states[index].vector;
-      costs[index - start] = stateVector
-        ? 1 - computeDotProduct(vector, stateVector, 0)
-        : gapCosts[frame];
-    }
-    return { start, costs };
-  });
+/** The state of each observation, and the total cost. */
+export type StatePath = { stateIndexes: number[]; cost: number };
+
+export function computeCostRow(
+  { vector, gapCost }: Observation,
+  states: AlignmentState[],
+  { start, end }: FrameRange = { start: 0, end: states.length },
+): CostRow {
+  const costs = new Float32Array(end - start);
+  for (let index = start; index < end; index++) {
+    const stateVector = states[index].vector;
+    costs[index - start] = stateVector ? 1 - computeDotProduct(vector, stateVector, 0) : gapCost;
+  }
+  return { start, costs };
 }
 
-/** Finds the cheapest path from the first state to the last. Its cost is infinite if none exists. */
-export function findCheapestPath(rows: CostRow[], states: State[]): StatePath {
-  let previous = new Float64Array(states.length).fill(Infinity);
-  let current = new Float64Array(states.length);
-  previous[0] = 0;
+/**
+ * Dynamic time warping. A `whole` path runs through all the words; an `open` path may start and end
+ * in any state. `rows` must admit a path.
+ */
+export function findCheapestPath(
+  rows: CostRow[],
+  states: AlignmentState[],
+  extent: "whole" | "open" = "whole",
+): StatePath {
+  let totals = new Float64Array(states.length).fill(extent === "open" ? 0 : Infinity, 1);
+  let nextTotals = new Float64Array(states.length);
   const stepRows = rows.map((row) => {
-    const steps = advanceRow(row, states, previous, current.fill(Infinity));
-    [previous, current] = [current, previous];
+    const steps = advanceRow(row, states, totals, nextTotals.fill(Infinity));
+    [totals, nextTotals] = [nextTotals, totals];
     return steps;
   });
+
+  // A whole path ends in the last word's last state, or in the gap after it.
+  let stateIndex = extent === "open" ? 0 : states.length - 2;
+  for (let index = stateIndex + 1; index < states.length; index++) {
+    if (totals[index] < totals[stateIndex]) stateIndex = index;
+  }
+  const cost = totals[stateIndex];
   const stateIndexes: number[] = [];
-  let stateIndex = states.length - 1;
-  if (previous[stateIndex - 1] < previous[stateIndex]) stateIndex--;
-  const cost = previous[stateIndex];
-  for (let frame = rows.length - 1; frame >= 0 && cost < Infinity; frame--) {
+  for (let row = rows.length - 1; row >= 0; row--) {
     stateIndexes.push(stateIndex);
-    stateIndex -= stepRows[frame][stateIndex - rows[frame].start];
+    stateIndex -= stepRows[row][stateIndex - rows[row].start];
   }
   return { stateIndexes: stateIndexes.reverse(), cost };
 }
 
-/** Fills `totals` for one frame and returns the size of the best step into each of its states. */
+/** Fills `totals` for one row and returns the size of the best step into each of its states. */
 function advanceRow(
   { start, costs }: CostRow,
-  states: State[],
+  states: AlignmentState[],
   previousTotals: Float64Array,
   totals: Float64Array,
-): Uint8Array {
+): Uint16Array {
   const count = costs.length;
-  const steps = new Uint8Array(count);
+  const steps = new Uint16Array(count);
   for (let offset = 0; offset < count; offset++) {
     const index = start + offset;
     const { stepCosts } = states[index];
     let bestTotal = Infinity;
+    let bestSize = 0;
     for (let size = stepCosts.length - 1; size >= 0; size--) {
       const total = previousTotals[index - size] + stepCosts[size];
       if (total < bestTotal) {
         bestTotal = total;
-        steps[offset] = size;
+        bestSize = size;
       }
     }
     totals[index] = bestTotal + costs[offset];
+    steps[offset] = bestSize;
   }
   return steps;
 }

@@ -78,3 +78,8 @@ export function convertSpanToRange({ startSeconds, endSeconds }: TimeSpan): Fram
     end: Math.round(endSeconds * FRAMES_PER_SECOND),
   };
 }
+
+/** Returns the range from the first of the ordered `ranges` to the last. */
+export function getOuterRange(ranges: FrameRange[]): FrameRange {
+  return { start: ranges[0].start, end: ranges[ranges.length - 1].end };
+}

@@ -1,3 +1,5 @@
+import { computeMean, convertDbToPower, convertPowerToDb } from "./math";
+
 /** No microphone is this quiet. Such frames are padding, and say nothing about the room. */
 export const DIGITAL_SILENCE_DBFS = -90;
 /** Even fluent speech leaves this share of its frames to closures and silence. */
@@ -18,4 +20,9 @@ export function measureLevelRange(levelsDbfs: number[]): LevelRange {
     noiseDbfs: sorted[Math.floor(NOISE_QUANTILE * count)],
     peakDbfs: sorted[Math.max(count >> 1, count - TRANSIENT_FRAME_COUNT)],
   };
+}
+
+/** Returns the RMS level of the frames together. */
+export function averageLevels(levelsDbfs: number[]): number {
+  return convertPowerToDb(computeMean(levelsDbfs.map(convertDbToPower)));
 }

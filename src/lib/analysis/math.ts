@@ -76,3 +76,13 @@ export function computeColumnMeans(rows: number[][], columnCount: number): numbe
   }
   return means;
 }
+
+/** Rises linearly from 0 at `zeroValue` to 1 at `oneValue`, and is constant beyond them. */
+export function computeRamp(value: number, zeroValue: number, oneValue: number): number {
+  return clamp((value - zeroValue) / (oneValue - zeroValue), 0, 1);
+}
+
+/** Returns the index of the first largest value. */
+export function findMaxIndex(values: number[]): number {
+  return values.indexOf(Math.max(...values));
+}

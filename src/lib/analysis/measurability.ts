@@ -1,16 +1,22 @@
 import type { DetectedSpeech } from "./detect-speech";
-import { countFrames, FRAMES_PER_SECOND } from "./frames";
+import type { FrameFeatures } from "./frame-features";
+import { countFrames, FRAMES_PER_SECOND, selectFrames } from "./frames";
+import { averageLevels } from "./levels";
 import type { NotMeasuredCause } from "./types";
 
 const MIN_SOUND_DBFS = -60;
 const MIN_SPEECH_DBFS = -45;
 const MIN_SENTENCE_FRAMES = 1.0 * FRAMES_PER_SECOND;
-/** Speech stands out of its background by at least this much. Steady noise and babble do not. */
-const MIN_DYNAMIC_RANGE_DB = 12;
-/** Vowels are about half of the sound of speech, and a small share of whisper or clatter. */
-const MIN_VOWEL_SHARE = 0.2;
-/** A word such as "fixed" has one short vowel among long consonants. */
-const MIN_WORD_VOWEL_SHARE = 0.1;
+/** Speech peaks at least this far above its background. Steady noise and babble do not. */
+const MIN_DYNAMIC_RANGE_DB = 14;
+/** Vowels fill about half of the active frames of speech, and a tenth in the creakiest voices. */
+const MIN_VOWEL_SHARE = 0.1;
+/**
+ * A stage whisper has some vowels, though under a third of its frames. Unlike creak, it also has
+ * under three fifths of its power in the band that carries the pitch.
+ */
+const MAX_WHISPER_VOWEL_SHARE = 1 / 3;
+const MAX_WHISPER_PITCH_BAND_DB = -2.2;
 
 export function hasSound(levelsDbfs: number[]): boolean {
   return levelsDbfs.some((level) => level > MIN_SOUND_DBFS);
@@ -18,11 +24,12 @@ export function hasSound(levelsDbfs: number[]): boolean {
 
 /** Returns why a recording that has sound cannot be measured, or null if it can. */
 export function findNotMeasuredCause(
+  features: FrameFeatures,
   speech: DetectedSpeech,
   mode: "sentence" | "word",
 ): NotMeasuredCause | null {
   const minFrameCount = mode === "sentence" ? MIN_SENTENCE_FRAMES : 0;
-  if (!hasVoice(speech, mode === "sentence" ? MIN_VOWEL_SHARE : MIN_WORD_VOWEL_SHARE)) {
+  if (!hasVoice(speech) || isWhisper(features, speech)) {
     if (speech.peakDbfs <= MIN_SPEECH_DBFS) return "too_quiet";
     if (speech.noiseDbfs > MIN_SPEECH_DBFS) return "too_noisy";
     return countFrames(speech.activeRanges) < minFrameCount ? "too_short" : "too_quiet";
@@ -31,9 +38,23 @@ export function findNotMeasuredCause(
   return countFrames(speech.speechRanges) < minFrameCount ? "too_short" : null;
 }
 
-function hasVoice(speech: DetectedSpeech, minVowelShare: number): boolean {
-  return (
-    speech.peakDbfs - speech.noiseDbfs >= MIN_DYNAMIC_RANGE_DB &&
-    countFrames(speech.vowelRanges) >= minVowelShare * countFrames(speech.activeRanges)
+function hasVoice(speech: DetectedSpeech): boolean {
+  const dynamicRangeDb = speech.peakDbfs - speech.noiseDbfs;
+  return dynamicRangeDb >= MIN_DYNAMIC_RANGE_DB && computeVowelShare(speech) >= MIN_VOWEL_SHARE;
+}
+
+function isWhisper({ periodicity }: FrameFeatures, speech: DetectedSpeech): boolean {
+  // A single voiced word such as "six" has the same shares.
+  if (countFrames(speech.speechRanges) < MIN_SENTENCE_FRAMES) return false;
+  const pitchBandDbfs = averageLevels(
+    selectFrames(periodicity, speech.speechRanges).map((frame) => frame.levelDbfs),
   );
+  return (
+    computeVowelShare(speech) < MAX_WHISPER_VOWEL_SHARE &&
+    pitchBandDbfs - speech.speechDbfs < MAX_WHISPER_PITCH_BAND_DB
+  );
+}
+
+function computeVowelShare({ vowelRanges, activeRanges }: DetectedSpeech): number {
+  return countFrames(vowelRanges) / countFrames(activeRanges);
 }

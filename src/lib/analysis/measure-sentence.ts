@@ -1,44 +1,41 @@
 import { alignRecording } from "./align";
 import type { DetectedSpeech } from "./detect-speech";
 import type { FrameFeatures } from "./frame-features";
-import { convertRangeToSpan, type FrameRange } from "./frames";
+import { convertRangeToSpan } from "./frames";
 import { scoreIntonation } from "./intonation";
 import { clamp } from "./math";
 import { findPauses } from "./pauses";
 import { scorePhrasing } from "./phrasing";
+import { scoreRate } from "./rate";
 import type { Reference } from "./reference";
+import { judgeSentenceMatch } from "./sentence-match";
 import type { SentenceMeasurement } from "./types";
 
+/** Measures a recording that `findNotMeasuredCause` accepted. */
 export function measureSentence(
   features: FrameFeatures,
   speech: DetectedSpeech,
   reference: Reference,
 ): SentenceMeasurement {
   const alignment = alignRecording(features, speech, reference);
-  const intonation = scoreIntonation(features.levelsDbfs, speech, alignment, reference);
-  const phrasing = scorePhrasing(
-    findPauses(features.levelsDbfs, speech.speechDbfs, alignment, reference),
-    reference.sentence.words,
-  );
-  const rateRatio =
-    countSpannedFrames(reference.wordRanges) / countSpannedFrames(alignment.wordRanges);
+  const levelsDb = features.levelsDbfs.map((level) => level - speech.speechDbfs);
+  const pauses = findPauses(levelsDb, speech.noiseDbfs - speech.speechDbfs, alignment, reference);
+  const intonation = scoreIntonation(features, speech, alignment, reference);
+  const rate = scoreRate(levelsDb, alignment, reference);
+  const phrasing = scorePhrasing(pauses, reference.sentence.words);
   return {
     scores: {
       intonation: roundScore(intonation.score),
-      rate: roundScore(100 - 200 * Math.abs(rateRatio - 1)),
+      rate: roundScore(rate.score),
       phrasing: roundScore(phrasing.score),
     },
-    sentenceMatch: "same",
-    rateRatio,
+    sentenceMatch: judgeSentenceMatch(alignment.blockAlignment, rate.ratio),
+    rateRatio: rate.ratio,
     words: alignment.wordRanges.map(convertRangeToSpan),
     pauses: phrasing.pauses,
     missedPauseWordIndexes: phrasing.missedPauseWordIndexes,
     contours: intonation.contours,
   };
-}
-
-function countSpannedFrames(wordRanges: FrameRange[]): number {
-  return Math.max(1, wordRanges[wordRanges.length - 1].end - wordRanges[0].start);
 }
 
 function roundScore(score: number): number {

@@ -1,41 +1,76 @@
 import type { Alignment } from "./align";
 import { findRuns, mergeRanges, type FrameRange } from "./frames";
+import { clamp, findMaxIndex } from "./math";
 import type { Reference } from "./reference";
 
 const MIN_PAUSE_FRAMES = 15;
+/**
+ * A quiet frame lies this far below the speech level, or this close to the noise. The threshold is
+ * high so that ordinary noise does not move it; weak consonants are discounted through the reference.
+ */
+const QUIET_RANGE_DB = 18;
+const QUIET_NOISE_MARGIN_DB = 8;
+/** However loud the noise, a frame this close to the speech level is speech. */
+const MIN_QUIET_RANGE_DB = 8;
+/** A click this short does not end a pause. */
 const MAX_CLICK_FRAMES = 2;
-const CLOSURE_REACH_FRAMES = 3;
-const CLOSURE_SCALE = 1;
+/** The alignment's uncertainty at each end of a quiet run. */
+const ALIGNMENT_TOLERANCE_FRAMES = 3;
+/** Before its own pauses the reference fades out slowly, and only this much of that is a closure. */
+const MAX_BREAK_CLOSURE_FRAMES = 7;
 
 export type Pause = FrameRange & { afterWordIndex: number };
 
+/**
+ * Finds where the learner is quiet for 150 ms longer than the reference's words are there, so that
+ * a stop closure is not a pause. `levelsDb` and `noiseDb` are relative to the speech level.
+ */
 export function findPauses(
-  levelsDbfs: number[],
-  speechDbfs: number,
-  { referenceFrames, wordRanges, quietDbfs }: Alignment,
+  levelsDb: number[],
+  noiseDb: number,
+  { referenceFrames, wordRanges }: Alignment,
   reference: Reference,
 ): Pause[] {
-  const start = wordRanges[0].start,
-    end = wordRanges[wordRanges.length - 1].end;
-  const runs = mergeRanges(
-    findRuns(end, (frame) => referenceFrames[frame] === null || levelsDbfs[frame] < quietDbfs),
-    MAX_CLICK_FRAMES,
-  ).filter((run) => run.start > start && run.end < end);
-  return runs.flatMap((run) => {
-    const from = referenceFrames[run.start - 1]!,
-      to = referenceFrames[run.end]!;
-    let closure = 0;
-    for (let r = from - CLOSURE_REACH_FRAMES; r <= to + CLOSURE_REACH_FRAMES; r++)
-      if (
-        reference.levelsDb[r] < quietDbfs - speechDbfs &&
-        reference.wordRanges.some((w) => r >= w.start && r < w.end)
-      )
-        closure++;
-    if (run.end - run.start - CLOSURE_SCALE * closure < MIN_PAUSE_FRAMES || wordRanges.length < 2)
-      return [];
-    const overlaps = wordRanges
-      .slice(1)
-      .map((w, i) => Math.min(w.start, run.end) - Math.max(wordRanges[i].end, run.start));
-    return [{ ...run, afterWordIndex: overlaps.indexOf(Math.max(...overlaps)) }];
+  const gaps = wordRanges
+    .slice(1)
+    .map((word, index) => ({ start: wordRanges[index].end, end: word.start }));
+  if (gaps.length === 0) return [];
+  const quietDb = clamp(noiseDb + QUIET_NOISE_MARGIN_DB, -QUIET_RANGE_DB, -MIN_QUIET_RANGE_DB);
+  const isQuiet = (frame: number): boolean =>
+    referenceFrames[frame] === null || levelsDb[frame] < quietDb;
+
+  return mergeRanges(findRuns(levelsDb.length, isQuiet), MAX_CLICK_FRAMES).flatMap((run) => {
+    const frameBefore = referenceFrames[run.start - 1] ?? null;
+    const frameAfter = referenceFrames[run.end] ?? null;
+    if (frameBefore === null || frameAfter === null) return [];
+
+    const overlaps = gaps.map((gap) => intersectRanges(gap, run));
+    const afterWordIndex = findMaxIndex(overlaps.map(({ start, end }) => end - start));
+    const closureFrames = Math.min(
+      countQuietWordFrames(reference, { start: frameBefore, end: frameAfter + 1 }, quietDb),
+      reference.sentence.words[afterWordIndex].hasBreakAfter ? MAX_BREAK_CLOSURE_FRAMES : Infinity,
+    );
+    if (run.end - run.start - closureFrames < MIN_PAUSE_FRAMES) return [];
+    // The gap between the aligned words has the exact edges. A pause inside a word has no gap.
+    const overlap = overlaps[afterWordIndex];
+    return { ...(overlap.end - overlap.start >= MIN_PAUSE_FRAMES ? overlap : run), afterWordIndex };
   });
+}
+
+function countQuietWordFrames(reference: Reference, range: FrameRange, quietDb: number): number {
+  const widened = {
+    start: range.start - ALIGNMENT_TOLERANCE_FRAMES,
+    end: range.end + ALIGNMENT_TOLERANCE_FRAMES,
+  };
+  let count = 0;
+  for (const word of reference.wordRanges) {
+    const { start, end } = intersectRanges(word, widened);
+    for (let frame = start; frame < end; frame++) if (reference.levelsDb[frame] < quietDb) count++;
+  }
+  return count;
+}
+
+/** For disjoint ranges, `end - start` is minus their distance. */
+function intersectRanges(a: FrameRange, b: FrameRange): FrameRange {
+  return { start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) };
 }

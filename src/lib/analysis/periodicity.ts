@@ -95,11 +95,18 @@ function findCandidates(correlations: number[]): PitchCandidate[] {
       candidates.push(interpolatePeak(correlations, lag));
     }
   }
-  for (const candidate of candidates) {
-    const depthSemitones = candidates[0].semitones - candidate.semitones;
-    candidate.strength -= HIGH_PITCH_BONUS_PER_SEMITONE * depthSemitones;
-  }
-  return candidates.sort((a, b) => b.strength - a.strength).slice(0, MAX_CANDIDATE_COUNT);
+  return rankCandidates(candidates);
+}
+
+/** The best candidate keeps its correlation as its strength, so low voices are not penalized. */
+function rankCandidates(candidates: PitchCandidate[]): PitchCandidate[] {
+  const getBonus = (a: PitchCandidate, b: PitchCandidate): number =>
+    HIGH_PITCH_BONUS_PER_SEMITONE * (a.semitones - b.semitones);
+  const ranked = candidates
+    .sort((a, b) => b.strength + getBonus(b, a) - a.strength)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  for (const candidate of ranked) candidate.strength += getBonus(candidate, ranked[0]);
+  return ranked;
 }
 
 /** Fits a cosine through three lags. A parabola would underrate the narrow peaks of high voices. */

@@ -1,6 +1,6 @@
 import { detectSpeech, type DetectedSpeech } from "./detect-speech";
 import { createFeatureExtractor, type FrameFeatures } from "./frame-features";
-import { ANALYSIS_SAMPLE_RATE, convertRangeToSpan } from "./frames";
+import { ANALYSIS_SAMPLE_RATE, convertRangeToSpan, getOuterRange } from "./frames";
 import { findNotMeasuredCause, hasSound } from "./measurability";
 import { measureSentence } from "./measure-sentence";
 import { concatenateSamples, getDurationSeconds, type PcmAudio, type TimeSpan } from "./pcm";
@@ -65,7 +65,7 @@ function analyzeFeatures(
   const speech = detectSpeech(features);
   const common = { audio, storedSpan: findStoredSpan(audio, speech), pitchHz: speech.pitchHz };
   if (!hasSound(features.levelsDbfs)) return { ...common, status: "no_sound" };
-  const cause = findNotMeasuredCause(speech, reference ? "sentence" : "word");
+  const cause = findNotMeasuredCause(features, speech, reference ? "sentence" : "word");
   if (cause !== null) return { ...common, status: "not_measured", cause };
   const measurement = reference && measureSentence(features, speech, reference);
   return { ...common, status: "measured", measurement };
@@ -75,7 +75,7 @@ function findStoredSpan(audio: PcmAudio, speech: DetectedSpeech): TimeSpan {
   const durationSeconds = getDurationSeconds(audio);
   const ranges = speech.speechRanges.length > 0 ? speech.speechRanges : speech.activeRanges;
   if (ranges.length === 0) return { startSeconds: 0, endSeconds: durationSeconds };
-  const span = convertRangeToSpan({ start: ranges[0].start, end: ranges[ranges.length - 1].end });
+  const span = convertRangeToSpan(getOuterRange(ranges));
   return {
     startSeconds: Math.max(0, span.startSeconds - STORED_MARGIN_SECONDS),
     endSeconds: Math.min(durationSeconds, span.endSeconds + STORED_MARGIN_SECONDS),

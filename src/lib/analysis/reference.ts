@@ -1,56 +1,69 @@
 import type { Sentence } from "@/src/lib/content/types";
-import {
-  convertPitchToContour,
-  interpolateContour,
-  removeShortRuns,
-  smoothContour,
-} from "./contour";
+import { createAcceptedContours } from "./accepted-contours";
+import { convertPitchToContour, removeShortRuns } from "./contour";
 import { detectSpeech } from "./detect-speech";
 import { extractFeatures } from "./frame-features";
 import { convertSpanToRange, selectFrames, type FrameRange } from "./frames";
-import { clamp, computeColumnMeans, createArray } from "./math";
+import { computeColumnMeans } from "./math";
 import { BAND_COUNT, warpSpectra } from "./mel-spectrum";
-import type { PcmAudio } from "./pcm";
+import { getDurationSeconds, type PcmAudio } from "./pcm";
+import { runTimeSlicedLoop } from "./time-slicing";
 
-const W1 = 0.85;
-const W3 = 0;
-const WARP_FACTORS = [W1, 1, W3].filter(Boolean);
+/**
+ * The native voice is a woman's. These warps give it the formants of a man or a child, and each is
+ * tried for learners whose median pitch lies in its range.
+ */
+const VOCAL_TRACT_WARPS = [
+  { factor: 1, minPitchHz: 0, maxPitchHz: Infinity },
+  { factor: 0.88, minPitchHz: 0, maxPitchHz: 200 },
+  { factor: 1.12, minPitchHz: 200, maxPitchHz: Infinity },
+];
+
+type VocalTract = (typeof VOCAL_TRACT_WARPS)[number] & {
+  spectra: number[][];
+  /** The mean power of each mel band over the words. */
+  meanPowers: number[];
+};
 
 /** What the analysis needs of a sentence's native audio. */
 export type Reference = {
   sentence: Sentence;
   wordRanges: FrameRange[];
-  voices: { spectra: number[][]; speechPowers: number[] }[];
-  /** The level of each frame against the speech level. */
+  vocalTracts: VocalTract[];
+  /** The level of each frame, relative to the speech level. */
   levelsDb: number[];
   isVoiced: boolean[];
+  /** The accepted melodies, in semitones for each frame. */
   contours: number[][];
 };
 
+/** Yields to the UI while it runs. Rejects if `audio` cannot be the reading of `sentence`. */
 export async function prepareReference(sentence: Sentence, audio: PcmAudio): Promise<Reference> {
   const features = await extractFeatures(audio);
   const speech = detectSpeech(features);
   const frameCount = features.spectra.length;
-  const wordRanges = sentence.referenceProsody.words.map(convertSpanToRange).map((range) => {
-    const start = clamp(range.start, 0, frameCount - 1);
-    return { start, end: clamp(range.end, start + 1, frameCount) };
+  const wordRanges = sentence.referenceProsody.words
+    .map(convertSpanToRange)
+    .map(({ start, end }) => ({ start, end: Math.min(frameCount, Math.max(end, start + 1)) }));
+  if (speech.speechRanges.length === 0 || wordRanges.some(({ start }) => start >= frameCount)) {
+    throw new Error(
+      `The reference audio (${getDurationSeconds(audio)} s) does not hold the words of sentence ${sentence.id}.`,
+    );
+  }
+
+  const vocalTracts: VocalTract[] = [];
+  await runTimeSlicedLoop(VOCAL_TRACT_WARPS.length, (index) => {
+    const spectra = warpSpectra(features.spectra, VOCAL_TRACT_WARPS[index].factor);
+    const meanPowers = computeColumnMeans(selectFrames(spectra, wordRanges), BAND_COUNT);
+    vocalTracts.push({ ...VOCAL_TRACT_WARPS[index], spectra, meanPowers });
   });
   const contour = removeShortRuns(convertPitchToContour(speech.pitchHz));
-  const others = ((sentence.referenceProsody as any).pitchContoursHz ?? [])
-    .map(convertPitchToContour)
-    .map((c: any) => createArray(frameCount, (frame) => c[frame / 5] ?? null));
   return {
     sentence,
     wordRanges,
-    voices: WARP_FACTORS.map((factor) => {
-      const spectra = warpSpectra(features.spectra, factor);
-      return {
-        spectra,
-        speechPowers: computeColumnMeans(selectFrames(spectra, wordRanges), BAND_COUNT),
-      };
-    }),
+    vocalTracts,
     levelsDb: features.levelsDbfs.map((level) => level - speech.speechDbfs),
-    isVoiced: contour.map((value) => value !== null),
-    contours: [contour, ...others].map((c) => smoothContour(interpolateContour(c))),
+    isVoiced: contour.map((semitones) => semitones !== null),
+    contours: await createAcceptedContours(contour, sentence.referenceProsody),
   };
 }

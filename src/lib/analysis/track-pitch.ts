@@ -1,22 +1,17 @@
 import { createInputConditioner } from "./input-conditioner";
 import { measureLevelRange } from "./levels";
-import { computeMedian, convertSemitonesToHz } from "./math";
+import { computeMedian, convertSemitonesToHz, findMaxIndex } from "./math";
 import type { PcmAudio } from "./pcm";
 import {
   createPeriodicityExtractor,
   type PeriodicityFrame,
   type PitchCandidate,
 } from "./periodicity";
+import { computeVoicingThresholds } from "./voicing-threshold";
 
 /** Scores and costs are in the unit of a candidate's strength. */
-const VOICING_THRESHOLD = 0.55;
 const VOICING_CHANGE_COST = 0.3;
 const JUMP_COST_PER_SEMITONE = 0.06;
-
-/** A frame this close to the noise, or this far below the peak, needs more strength to be voiced. */
-const NOISE_MARGIN_DB = 8;
-const VOICED_RANGE_DB = 27;
-const QUIET_COST_PER_DB = 0.05;
 
 /** A speaker rarely leaves this distance from their median. Octave errors and other voices do. */
 const REGISTER_RADIUS_SEMITONES = 7;
@@ -47,36 +42,28 @@ export function convertPitchPathToHz(path: PitchPath): Float32Array {
 
 /** Viterbi search. In each frame, state 0 is unvoiced and state `i` is candidate `i - 1`. */
 export function findPitchPath(frames: PeriodicityFrame[]): PitchPath {
-  const { noiseDbfs, peakDbfs } = measureLevelRange(frames.map((frame) => frame.levelDbfs));
-  // A sustained vowel has no quiet frames, so its own level must not count as the noise.
-  const noiseLimitDbfs = Math.min(noiseDbfs + NOISE_MARGIN_DB, peakDbfs - NOISE_MARGIN_DB);
-  const quietDbfs = Math.max(noiseLimitDbfs, peakDbfs - VOICED_RANGE_DB);
-  const register = estimateRegister(frames, peakDbfs);
+  const levelRange = measureLevelRange(frames.map((frame) => frame.levelDbfs));
+  const voicingThresholds = computeVoicingThresholds(frames, levelRange);
+  const register = estimateRegister(frames, levelRange.peakDbfs);
   const backPointers: number[][] = [];
   let previous: PitchCandidate[] = [];
   let previousScores = [0];
 
-  for (const { candidates, levelDbfs } of frames) {
-    const scores: number[] = [];
-    const pointers: number[] = [];
-    for (let state = 0; state <= candidates.length; state++) {
-      const candidate = state === UNVOICED_STATE ? null : candidates[state - 1];
-      const best = findBestPredecessor(candidate, previous, previousScores);
-      pointers.push(best.state);
-      scores.push(
-        best.score +
-          (candidate
-            ? candidate.strength - computeRegisterCost(candidate, register)
-            : VOICING_THRESHOLD + QUIET_COST_PER_DB * Math.max(0, quietDbfs - levelDbfs)),
-      );
-    }
-    backPointers.push(pointers);
+  frames.forEach(({ candidates }, frame) => {
+    const steps = [null, ...candidates].map((candidate) => {
+      const step = findBestPredecessor(candidate, previous, previousScores);
+      step.score += candidate
+        ? candidate.strength - computeRegisterCost(candidate, register)
+        : voicingThresholds[frame];
+      return step;
+    });
+    backPointers.push(steps.map((step) => step.state));
     previous = candidates;
-    previousScores = scores;
-  }
+    previousScores = steps.map((step) => step.score);
+  });
 
   const path: PitchPath = [];
-  let state = previousScores.indexOf(Math.max(...previousScores));
+  let state = findMaxIndex(previousScores);
   for (let frame = frames.length - 1; frame >= 0; frame--) {
     path.push(state === UNVOICED_STATE ? null : frames[frame].candidates[state - 1]);
     state = backPointers[frame][state];

@@ -1,0 +1,94 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { WaveFile } from "wavefile";
+import { z } from "zod";
+import type { Figure } from "@/scripts/lib/figures";
+import { clamp, createArray } from "@/src/lib/analysis/math";
+import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import { resampleAudio } from "@/src/lib/analysis/resample";
+import { decodeWav, WavFormatError } from "@/src/lib/analysis/wav";
+import { readLearnerClips, readManifest, readNativeClips, type Corpus } from "./corpus";
+import { measureAudio, measureClips, sampleEvenly, SCORE_NAMES, type Reading } from "./readings";
+import { createShareFigure } from "./statistics";
+
+const SAMPLE_COUNT = 30;
+const MAX_CHANGE = 3;
+
+/** `bitDepth` is in the wavefile package's notation. */
+export type WavEncoding = { sampleRate: number; bitDepth: string; channelCount: number };
+
+/** These keep all that a 16 kHz, 16-bit recording holds. */
+const LOSSLESS_ENCODINGS: WavEncoding[] = [
+  { sampleRate: 22_050, bitDepth: "32", channelCount: 1 },
+  { sampleRate: 44_100, bitDepth: "16", channelCount: 2 },
+  { sampleRate: 48_000, bitDepth: "24", channelCount: 1 },
+  { sampleRate: 32_000, bitDepth: "32f", channelCount: 1 },
+];
+const LOSSY_ENCODINGS: WavEncoding[] = [
+  { sampleRate: 8_000, bitDepth: "16", channelCount: 1 },
+  { sampleRate: 16_000, bitDepth: "8", channelCount: 1 },
+];
+
+const entrySchema = z.object({
+  file: z.string(),
+  container: z.string(),
+  sampleRate: z.number().nullish(),
+  frameCount: z.number().nullish(),
+});
+
+export async function evaluateFormats(corpus: Corpus): Promise<Figure[]> {
+  const directory = path.join(corpus.directory, "formats");
+  const outcomes = readManifest(directory, entrySchema).map((entry) =>
+    isReadOrRefusedByName(readFileSync(path.join(directory, entry.file)), entry),
+  );
+  const clips = [...readLearnerClips(corpus), ...readNativeClips(corpus)];
+  const readings = await measureClips(sampleEvenly(clips, SAMPLE_COUNT));
+  return [
+    createShareFigure("Files read correctly or refused by name", outcomes, { atLeast: 100 }),
+    ...LOSSLESS_ENCODINGS.map((encoding) => ({
+      ...evaluateEncoding(readings, encoding),
+      target: { atMost: MAX_CHANGE },
+    })),
+    ...LOSSY_ENCODINGS.map((encoding) => evaluateEncoding(readings, encoding)),
+  ];
+}
+
+/** Writes the file with the wavefile package, which is independent of the app's reader. */
+export function transcodeAudio(audio: PcmAudio, encoding: WavEncoding): Uint8Array {
+  const { sampleRate, bitDepth, channelCount } = encoding;
+  const samples = resampleAudio(audio, sampleRate).samples.map((sample) => clamp(sample, -1, 1));
+  const file = new WaveFile();
+  file.fromScratch(
+    channelCount,
+    sampleRate,
+    "32f",
+    createArray(channelCount, () => samples),
+  );
+  file.toBitDepth(bitDepth);
+  return file.toBuffer();
+}
+
+function isReadOrRefusedByName(bytes: Uint8Array, entry: z.infer<typeof entrySchema>): boolean {
+  try {
+    const { samples, sampleRate } = decodeWav(bytes);
+    return sampleRate === entry.sampleRate && samples.length === entry.frameCount;
+  } catch (error) {
+    return error instanceof WavFormatError && error.message.startsWith("Unsupported");
+  }
+}
+
+function evaluateEncoding(readings: Reading[], encoding: WavEncoding): Figure {
+  const changes = readings.map(({ audio, reference, measurement }) => {
+    const scores = measureAudio(decodeWav(transcodeAudio(audio, encoding)), reference)?.scores;
+    return Math.max(
+      ...SCORE_NAMES.map((key) => Math.abs((scores?.[key] ?? 0) - measurement.scores[key])),
+    );
+  });
+  const closeCount = changes.filter((change) => change <= MAX_CHANGE).length;
+  return {
+    name: `Largest change: ${encoding.sampleRate} Hz, ${encoding.bitDepth} bits, ${encoding.channelCount} ch`,
+    value: Math.max(...changes),
+    unit: "points",
+    detail: `${closeCount} of ${changes.length} within ${MAX_CHANGE} points`,
+  };
+}

@@ -1,0 +1,52 @@
+import { DIGITAL_SILENCE_DBFS, type LevelRange } from "./levels";
+import { clamp, computeMedian } from "./math";
+import type { PeriodicityFrame } from "./periodicity";
+
+const BASE_THRESHOLD = 0.45;
+/** The threshold rises by this much for each dB that a frame lacks. */
+const THRESHOLD_PER_DB = 0.05;
+/** Voiced speech lies within this distance of the recording's peak level. */
+const VOICED_RANGE_DB = 22;
+/**
+ * The vocal tract and the room ring on, periodically, after the voice stops. Ringing lies this far
+ * below the recent level, which decays at the given rate.
+ */
+const RINGING_DROP_DB = 3;
+const DECAY_DB_PER_FRAME = 1;
+/** A frame this far below the next one lies before an onset that its window already sees. */
+const ONSET_RISE_DB = 3;
+/** Hum and babble are periodic, so a frame at the noise level must exceed the noise's strength. */
+const NOISE_STRENGTH_FACTOR = 2;
+/** The noise has no effect on a frame this far above it. */
+const NOISE_REACH_DB = 12;
+
+/** Returns, for each frame, the strength that a pitch candidate needs to count as voice. */
+export function computeVoicingThresholds(
+  frames: PeriodicityFrame[],
+  { noiseDbfs, peakDbfs }: LevelRange,
+): number[] {
+  const noiseThreshold = NOISE_STRENGTH_FACTOR * measureNoiseStrength(frames, noiseDbfs);
+  // A sustained vowel has no quiet frames, so its own level must not count as the noise.
+  const noiseFreeDbfs = Math.min(noiseDbfs + NOISE_REACH_DB, peakDbfs);
+  let recentDbfs = -Infinity;
+  return frames.map(({ levelDbfs }, frame) => {
+    const nextDbfs = frames[Math.min(frame + 1, frames.length - 1)].levelDbfs;
+    recentDbfs = Math.max(levelDbfs, recentDbfs - DECAY_DB_PER_FRAME);
+    const deficitDb =
+      Math.max(peakDbfs - VOICED_RANGE_DB, recentDbfs - RINGING_DROP_DB, nextDbfs - ONSET_RISE_DB) -
+      levelDbfs;
+    const noiseWeight = clamp((noiseFreeDbfs - levelDbfs) / NOISE_REACH_DB, 0, 1);
+    return (
+      BASE_THRESHOLD +
+      Math.max(0, THRESHOLD_PER_DB * deficitDb, noiseWeight * (noiseThreshold - BASE_THRESHOLD))
+    );
+  });
+}
+
+function measureNoiseStrength(frames: PeriodicityFrame[], noiseDbfs: number): number {
+  return computeMedian(
+    frames
+      .filter(({ levelDbfs }) => levelDbfs > DIGITAL_SILENCE_DBFS && levelDbfs <= noiseDbfs)
+      .map(({ candidates }) => (candidates.length > 0 ? candidates[0].strength : 0)),
+  );
+}
