@@ -1,6 +1,7 @@
 import type { ModelDownload, ModelDownloadDependencies } from "@/src/lib/voice/model-download";
 import type { ModelDownloadState } from "@/src/lib/voice/model-download-state";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "./fakes/fake-app-lifecycle";
+import type { FakeClock } from "./fakes/fake-clock";
 import { createFakeDownloader, type FakeDownloader } from "./fakes/fake-downloader";
 import type { FakeFileStore } from "./fakes/fake-file-store";
 import { createFakeKeepAwake, type FakeKeepAwake } from "./fakes/fake-keep-awake";
@@ -9,6 +10,7 @@ import { createFakeNetwork, type FakeNetwork } from "./fakes/fake-network";
 import { createTestStorage } from "./test-storage";
 
 export interface TestDownloadDependencies extends ModelDownloadDependencies {
+  clock: FakeClock;
   files: FakeFileStore;
   downloader: FakeDownloader;
   network: FakeNetwork;

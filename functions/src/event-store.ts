@@ -1,11 +1,7 @@
 import { createHash } from "node:crypto";
 import { getFirestore, Timestamp, type CollectionReference } from "firebase-admin/firestore";
-import {
-  RETENTION_DAYS,
-  type DeleteRequest,
-  type EventsRequest,
-  type StatisticsEvent,
-} from "@/src/lib/statistics/schema";
+import { RETENTION_DAYS } from "@/src/lib/statistics/limits";
+import type { DeleteRequest, EventsRequest, StatisticsEvent } from "@/src/lib/statistics/schema";
 
 const RETENTION_MS = RETENTION_DAYS * 24 * 60 * 60 * 1000;
 

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import privacyPolicy from "@/content/privacy-policy.json";
-import { RETENTION_DAYS } from "@/src/lib/statistics/schema";
+import { RETENTION_DAYS } from "@/src/lib/statistics/limits";
 import { renderPolicyFiles } from "./privacy-policy";
 
 test("the published policy equals the output of `npm run build:privacy`", () => {

@@ -9,7 +9,7 @@ import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
 import { ConsentSection } from "@/src/lib/components/statistics/consent-section";
 import { useMyData } from "@/src/lib/hooks/use-my-data";
-import { RETENTION_DAYS } from "@/src/lib/statistics/schema";
+import { RETENTION_DAYS } from "@/src/lib/statistics/limits";
 
 export default function MyDataRoute(): ReactNode {
   const { t } = useTranslation();

@@ -33,7 +33,6 @@ function initializeSentry(dsn: string, appVersion: string): void {
       Sentry.reactNativeErrorHandlersIntegration(),
       Sentry.dedupeIntegration(),
       Sentry.createReactNativeRewriteFrames(),
-      Sentry.debugMetaIntegration(),
     ],
     beforeSend: selectReportedFields,
   });
@@ -54,7 +53,6 @@ function selectReportedFields(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     level: event.level,
     release: event.release,
     environment: event.environment,
-    debug_meta: event.debug_meta,
     platform: "javascript",
     contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
     exception: { values: exceptions },

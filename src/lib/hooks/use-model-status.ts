@@ -8,8 +8,8 @@ import { REQUIRED_FREE_BYTES } from "@/src/lib/voice/model-download-transfer";
 type ModelStatus = ModelDownloadState & {
   title: string;
   message: string;
-  /** From 0 to 1. */
-  progress: number;
+  /** From 0 to 1, or null when no download has begun. */
+  progress: number | null;
   /** In whole megabytes, named as the translations interpolate them. */
   sizes: Record<"sizeMB" | "receivedMB" | "remainingMB" | "requiredMB", number>;
 };
@@ -27,15 +27,20 @@ export function useModelStatus(): ModelStatus {
     remainingMB: Math.round((sizeBytes - receivedBytes) / BYTES_PER_MEGABYTE),
     requiredMB: Math.ceil((REQUIRED_FREE_BYTES - receivedBytes) / BYTES_PER_MEGABYTE),
   };
-  const stage = status === "absent" && state.isUpdate ? "update" : status;
+  const stage = getStage(state);
   return {
     ...state,
     sizes,
-    progress: receivedBytes / sizeBytes,
+    progress: status === "downloading" || receivedBytes > 0 ? receivedBytes / sizeBytes : null,
     title: t(`model.stages.${stage}.title`),
     message:
       stage === "failed"
         ? t(`model.failures.${failure!}`, sizes)
         : t(`model.stages.${stage}.message`),
   };
+}
+
+function getStage(state: ModelDownloadState): ModelDownloadState["status"] | "cellular" | "update" {
+  if (state.needsCellularConsent) return "cellular";
+  return state.status === "absent" && state.isUpdate ? "update" : state.status;
 }

@@ -89,10 +89,13 @@ export function createRecognition(dependencies: Dependencies): Recognition {
     store.setState({ checkingSessionIds: isChecking ? [...otherIds, sessionId] : otherIds });
   }
 
-  logRejection("Failed to read the recogniser's support", refreshSupport());
+  function startRefresh(): void {
+    logRejection("Failed to read the recogniser's support", refreshSupport());
+  }
+
+  startRefresh();
   appLifecycle.subscribe((state) => {
-    if (state === "active")
-      logRejection("Failed to refresh the recogniser's support", refreshSupport());
+    if (state === "active") startRefresh();
   });
 
   return {

@@ -13,7 +13,7 @@ export function createCollectorClient(collectorUrl: string | null): CollectorCli
   async function postJson(path: string, body: object, signal?: AbortSignal): Promise<void> {
     if (collectorUrl === null) throw new Error("collectorUrl is not configured");
     const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await fetch(`${collectorUrl.replace(/\/$/, "")}/${path}`, {
+    const response = await fetch(`${collectorUrl}/${path}`, {
       method: "POST",
       headers: { "Content-Type": "application/json" },
       body: JSON.stringify(body),

@@ -3,7 +3,8 @@ import type { QueuedEvent } from "@/src/lib/data/statistics-queue";
 import type { Storage } from "@/src/lib/data/storage";
 import { logInfo } from "@/src/lib/logger";
 import type { CollectorClient } from "./collector-client";
-import { eventsRequestSchema, MAX_EVENTS_PER_REQUEST, type StatisticsEvent } from "./schema";
+import { MAX_EVENTS_PER_REQUEST } from "./limits";
+import type { StatisticsEvent } from "./schema";
 
 /** About a month of ordinary use. */
 const MAX_QUEUED_EVENT_COUNT = 500;
@@ -55,7 +56,7 @@ export function createEventUploader({
     const ids = batch.map(({ id }) => id);
     const events = batch.map(({ screen, failureCode, at }) => ({ screen, failureCode, at }));
     try {
-      await collector.sendEvents(eventsRequestSchema.parse({ installId, events }), signal);
+      await collector.sendEvents({ installId, events: events as StatisticsEvent[] }, signal);
     } catch (error) {
       await statisticsQueue.recordFailedAttempt(ids, MAX_ATTEMPTS_PER_EVENT);
       throw error;

@@ -1,10 +1,6 @@
-// The collector bundles this file, so it imports nothing from the app.
+// The collector bundles this file. The app imports only its types, which keeps zod out of start-up.
 import { z } from "zod";
-
-export const MAX_EVENTS_PER_REQUEST = 100;
-
-/** The collector expires an event this long after it happened. */
-export const RETENTION_DAYS = 90;
+import { MAX_EVENTS_PER_REQUEST } from "./limits";
 
 const screenNameSchema = z.enum([
   "setup",

@@ -193,6 +193,7 @@ describe("with a model on disk", () => {
 
     expect(store.getState()).toMatchObject({ status: "absent", isModelReady: false });
     expect(device.statistics.trackFailure).toHaveBeenCalledWith("model_missing");
+    expect(await device.storage.modelAsset.getAsset()).toMatchObject({ state: "absent" });
   });
 
   test("a release with a new version deletes the old file and asks for the new one", async () => {

@@ -51,7 +51,8 @@ export type ModelDownloadDependencies = {
 export async function createModelDownload(
   dependencies: ModelDownloadDependencies,
 ): Promise<ModelDownload> {
-  const { config, storage, statistics, synth, files, downloader, network } = dependencies;
+  const { config, storage, statistics, synth, files, downloader, network, keepAwake } =
+    dependencies;
   const { modelUrl: url, modelManifest: manifest } = config;
   const storedAsset = await storage.modelAsset.getAsset();
   const initialState = await restoreDownloadState(files, manifest, storedAsset);
@@ -76,10 +77,7 @@ export async function createModelDownload(
     });
     const asset = createModelAsset(manifest, store.getState());
     logRejection("Failed to save the model asset", storage.modelAsset.saveAsset(asset));
-    logRejection(
-      "Failed to set keep-awake",
-      dependencies.keepAwake.setEnabled(status === "downloading"),
-    );
+    logRejection("Failed to set keep-awake", keepAwake.setEnabled(status === "downloading"));
   }
 
   function startDownload(): void {
@@ -150,8 +148,10 @@ export async function createModelDownload(
   });
 
   const storedStatus = initialState.isUpdate ? undefined : storedAsset?.state;
-  if (storedStatus === "ready" && !initialState.isModelReady)
+  if (storedStatus === "ready" && !initialState.isModelReady) {
     statistics.trackFailure("model_missing");
+    setStatus(initialState.status);
+  }
   if (storedStatus === "downloading" && initialState.status !== "ready") startDownload();
 
   return {

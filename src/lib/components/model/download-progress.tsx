@@ -16,7 +16,7 @@ export function DownloadProgress(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { status, progress, secondsLeft, sizes } = useModelStatus();
-  if (status !== "downloading" && progress === 0) return null;
+  if (progress === null) return null;
 
   const sizeText = t("model.progress", sizes);
   const isVerifying = status === "downloading" && progress === 1;

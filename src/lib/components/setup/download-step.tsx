@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
+import { Card } from "@/src/lib/components/card";
 import { navigateBack, StackHeader } from "@/src/lib/components/headers";
 import { Mascot, type MascotMood } from "@/src/lib/components/mascot";
 import { CellularSheet } from "@/src/lib/components/model/cellular-sheet";
@@ -25,7 +26,7 @@ const MASCOT_MOODS: Record<ModelDownloadState["status"], MascotMood> = {
 
 export function DownloadStep(): ReactNode {
   const { t } = useTranslation();
-  const { status, title, message } = useModelStatus();
+  const { status, progress, title, message } = useModelStatus();
   return (
     <Screen header={<StackHeader title={t("model.title")} />} footer={<DownloadActions />}>
       <View style={styles.status}>
@@ -42,7 +43,11 @@ export function DownloadStep(): ReactNode {
             {message}
           </AppText>
         )}
-        <DownloadProgress />
+        {progress !== null && (
+          <Card>
+            <DownloadProgress />
+          </Card>
+        )}
       </View>
       {status === "absent" && <ModelAdvice />}
       <CellularSheet />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Icon } from "@/src/lib/components/icon";
 import { ListRow, SwitchRow } from "@/src/lib/components/list-row";
+import { ListSection } from "@/src/lib/components/list-section";
 import { Notice } from "@/src/lib/components/notice";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useSettings } from "@/src/lib/hooks/use-settings";
@@ -17,7 +18,7 @@ const OFFLINE_DETAIL_KEYS = {
   error: "recognition.offline.failed",
 } as const;
 
-export function RecognitionRows(): ReactNode {
+export function RecognitionSection(): ReactNode {
   const { t } = useTranslation();
   const { recognition, storage, device } = useServices();
   const settings = useSettings();
@@ -28,7 +29,7 @@ export function RecognitionRows(): ReactNode {
   const hasOptions = settings.isRecognitionEnabled && support.isSupported;
 
   return (
-    <>
+    <ListSection title={t("settings.recognition")}>
       <SwitchRow
         icon="microphone-message"
         title={t("recognition.title")}
@@ -63,6 +64,6 @@ export function RecognitionRows(): ReactNode {
       {(settingsUpdate.isError || consentUpdate.isError) && (
         <Notice tone="danger" message={t("common.saveFailed")} />
       )}
-    </>
+    </ListSection>
   );
 }
