@@ -27,7 +27,9 @@ const IMAGES = [
 export async function renderIcons(browser: Browser, appUrl: string): Promise<void> {
   const appPage = await browser.newPage();
   await appPage.goto(`${appUrl}/settings/about`, { timeout: STARTUP_TIMEOUT_MS });
-  const mascotSvg = await appPage.locator("#root svg").evaluate((element) => element.outerHTML);
+  const mascotSvg = await appPage
+    .locator("svg:has(ellipse)")
+    .evaluate((element) => element.outerHTML);
   await appPage.close();
 
   for (const { path, size, height = size, mascotPercent, style } of IMAGES) {
