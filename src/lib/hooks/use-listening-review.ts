@@ -2,8 +2,12 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanst
 import { useState } from "react";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { DateKey } from "@/src/lib/device/clock";
-import { planReviewTrials, type ListeningTrial } from "@/src/lib/practice/listening-trials";
-import { finishListeningReview, planListeningReview } from "@/src/lib/practice/review-schedule";
+import {
+  listReviewItems,
+  planReviewTrials,
+  type ListeningTrial,
+} from "@/src/lib/practice/listening-trials";
+import { finishListeningReview } from "@/src/lib/practice/review-schedule";
 import { useStoredSnapshot } from "./use-stored-data";
 
 type ListeningReview = {
@@ -16,10 +20,9 @@ type ListeningReview = {
 export function useListeningReview(): ListeningReview {
   const { storage, catalog, device } = useServices();
   const [dateKey] = useState(device.clock.getDateKey);
-  const trialsQuery = useStoredSnapshot(["reviewTrials"], async () => {
-    const { pairIds } = await planListeningReview(storage, dateKey);
-    return planReviewTrials(pairIds.map(catalog.getPair), dateKey);
-  });
+  const trialsQuery = useStoredSnapshot(["reviewTrials"], async () =>
+    planReviewTrials(await listReviewItems({ storage, catalog }, dateKey)),
+  );
   const pairIds = trialsQuery.data?.map((trial) => trial.pair.id) ?? [];
   const completion = useMutation<void, Error, number>({
     mutationFn: () => finishListeningReview(storage, dateKey, pairIds),

@@ -18,7 +18,9 @@ test("each voice plays either word, so the voice does not reveal the answer", ()
 });
 
 test("a review asks each pair in two voices", () => {
-  const trials = planReviewTrials([1, 2, 3, 4, 5].map(createPair), "2027-01-08");
+  const trials = planReviewTrials(
+    [1, 2, 3, 4, 5].map((id) => ({ pair: createPair(id), firstVoiceIndex: 2 })),
+  );
   expect(new Set(trials.map(({ pair, voiceIndex }) => `${pair.id}/${voiceIndex}`)).size).toBe(10);
 });
 

@@ -1,11 +1,14 @@
 import { getDayOfYear } from "date-fns/getDayOfYear";
 import { parseISO } from "date-fns/parseISO";
-import { sample, shuffle } from "es-toolkit/array";
-import { PAIR_SIDES } from "@/src/lib/content/catalog";
+import { keyBy, sample, shuffle } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
+import { PAIR_SIDES, type Catalog } from "@/src/lib/content/catalog";
 import type { Pair, PairSide } from "@/src/lib/content/types";
+import type { Storage } from "@/src/lib/data/storage";
 import type { DateKey } from "@/src/lib/device/clock";
 import type { AudioLibrary } from "@/src/lib/voice/audio-library";
 import type { Utterance } from "@/src/lib/voice/synth";
+import { planListeningReview } from "./review-schedule";
 
 export const DAILY_TRIAL_COUNT = 5;
 
@@ -14,6 +17,8 @@ const MIN_REVIEW_ROUND_COUNT = 2;
 
 /** The word that one trial plays. */
 export type ListeningTrial = Extract<Utterance, { kind: "word" }>;
+
+type ReviewItem = { pair: Pair; firstVoiceIndex: number };
 
 /** Each word comes at least once, and the voices rotate independently of the words. */
 export function planDailyTrials(pair: Pair): ListeningTrial[] {
@@ -29,21 +34,32 @@ export function planDailyTrials(pair: Pair): ListeningTrial[] {
   }));
 }
 
-/** Rounds of one trial for each pair, with another voice in each round. */
-export function planReviewTrials(pairs: Pair[], dateKey: DateKey): ListeningTrial[] {
-  if (pairs.length === 0) return [];
-  const roundCount = Math.max(MIN_REVIEW_ROUND_COUNT, Math.ceil(DAILY_TRIAL_COUNT / pairs.length));
-  return Array.from({ length: roundCount }, (_, roundIndex) =>
-    pairs.map((pair): ListeningTrial => {
-      const voiceIndex = getReviewVoiceIndex(pair, dateKey, roundIndex);
-      return { kind: "word", pair, side: sample(PAIR_SIDES), voiceIndex };
-    }),
-  ).flat();
+/**
+ * The pairs of today's listening review. A pair's first voice changes only after it was heard, so
+ * audio that was generated ahead stays valid for as long as the learner postpones the review.
+ */
+export async function listReviewItems(
+  { storage, catalog }: { storage: Storage; catalog: Catalog },
+  todayKey: DateKey,
+): Promise<ReviewItem[]> {
+  const { pairIds } = await planListeningReview(storage, todayKey);
+  const recordsByPairId = keyBy(await storage.listening.listRecords(), ({ pairId }) => pairId);
+  return pairIds.map(catalog.getPair).map((pair) => {
+    const dayOfYear = getDayOfYear(parseISO(recordsByPairId[pair.id].lastTrialDateKey));
+    return { pair, firstVoiceIndex: (dayOfYear + pair.id) % pair.voices.length };
+  });
 }
 
-/** Differs from day to day, yet is known early enough to generate the audio ahead. */
-export function getReviewVoiceIndex(pair: Pair, dateKey: DateKey, roundIndex: number): number {
-  return (getDayOfYear(parseISO(dateKey)) + pair.id + roundIndex) % pair.voices.length;
+/** Rounds of one trial for each pair, with another voice in each round. */
+export function planReviewTrials(items: ReviewItem[]): ListeningTrial[] {
+  if (items.length === 0) return [];
+  const roundCount = Math.max(MIN_REVIEW_ROUND_COUNT, Math.ceil(DAILY_TRIAL_COUNT / items.length));
+  return range(roundCount).flatMap((roundIndex) =>
+    items.map(({ pair, firstVoiceIndex }): ListeningTrial => {
+      const voiceIndex = (firstVoiceIndex + roundIndex) % pair.voices.length;
+      return { kind: "word", pair, side: sample(PAIR_SIDES), voiceIndex };
+    }),
+  );
 }
 
 export function listWordUtterances(pair: Pair, voiceIndex: number): ListeningTrial[] {

@@ -6,8 +6,7 @@ import type { AudioLibrary } from "@/src/lib/voice/audio-library";
 import type { JobPriority } from "@/src/lib/voice/generation-queue";
 import type { OwnVoice } from "@/src/lib/voice/own-voice";
 import type { Utterance } from "@/src/lib/voice/synth";
-import { getReviewVoiceIndex, listWordUtterances } from "./listening-trials";
-import { planListeningReview } from "./review-schedule";
+import { listReviewItems, listWordUtterances } from "./listening-trials";
 
 type Dependencies = {
   catalog: Catalog;
@@ -18,14 +17,14 @@ type Dependencies = {
 
 /** Clears the audio of earlier days, then generates what the learner will need, in that order. */
 export async function prepareDayAudio(dependencies: Dependencies, plan: DayPlan): Promise<void> {
-  const { catalog, storage, audioLibrary, ownVoice } = dependencies;
-  const review = await planListeningReview(storage, plan.dateKey);
+  const { catalog, audioLibrary, ownVoice } = dependencies;
+  const reviewItems = await listReviewItems(dependencies, plan.dateKey);
   const todayUtterances = listPairUtterances(catalog, catalog.getPair(plan.pairId));
   const laterUtterances = [
-    ...review.pairIds
-      .map(catalog.getPair)
-      .flatMap((pair) => listWordUtterances(pair, getReviewVoiceIndex(pair, plan.dateKey, 0))),
     ...listPairUtterances(catalog, catalog.getPairForDay(plan.dayNumber + 1)),
+    ...reviewItems.flatMap(({ pair, firstVoiceIndex }) =>
+      listWordUtterances(pair, firstVoiceIndex),
+    ),
   ];
 
   async function generateClips(utterances: Utterance[], priority: JobPriority): Promise<void> {
