@@ -22,12 +22,14 @@ export async function fillSampleHistory(
   completedDayCount: number,
   wavBytes: Uint8Array,
 ): Promise<void> {
-  const { catalog } = dependencies;
+  const { catalog, database } = dependencies;
   const todayKey = dependencies.clock.getDateKey();
   let dateKey = todayKey;
   const clock: Clock = { getDateKey: () => dateKey, getNow: () => new Date(`${dateKey}T21:00`) };
   const storage = await openStorage({ ...dependencies, clock });
 
+  // Hundreds of commits are slow when each one waits for the disk.
+  await database.runScript("PRAGMA synchronous = OFF");
   const dayKinds = listDayKinds(completedDayCount);
   for (const [dayIndex, kind] of dayKinds.entries()) {
     dateKey = addDaysToDateKey(todayKey, dayIndex - dayKinds.length);
@@ -35,6 +37,7 @@ export async function fillSampleHistory(
     if (kind === "started" || kind === "completed") await saveTrials(storage, catalog, dayIndex);
     if (kind === "completed") await saveSessions(storage, catalog, dayIndex, wavBytes);
   }
+  await database.runScript("PRAGMA synchronous = FULL");
 }
 
 /** Null is a missed day. */

@@ -1,6 +1,6 @@
 import uuid from "react-native-uuid";
 import type { DateKey } from "@/src/lib/device/clock";
-import type { Database, SqlValue } from "@/src/lib/device/database";
+import type { Database } from "@/src/lib/device/database";
 import { AUDIO_CACHE_DIRECTORY } from "./file-transactions";
 import type { RepositoryContext } from "./repository-context";
 import { isAnySourceExcluded } from "./voice-profile";
@@ -31,7 +31,6 @@ export interface AudioCacheRepository {
   /** Keeps the entries at least until `dateKey`. Ignores unknown keys. */
   keepEntriesUntil(keys: string[], dateKey: DateKey): Promise<void>;
   deleteEntriesBefore(dateKey: DateKey): Promise<void>;
-  deleteEntriesByPrefix(keyPrefix: string): Promise<void>;
 }
 
 const SELECT_ENTRIES = "SELECT key, path, date_key AS dateKey, bytes FROM audio_cache";
@@ -47,12 +46,6 @@ export function createAudioCacheRepository({
     const path = `${AUDIO_CACHE_DIRECTORY}/${uuid.v4()}.wav`;
     return fileTransactions.addFile({ path, bytes: wavBytes }, (transaction) =>
       storeEntry(transaction, { key, path, dateKey, bytes: wavBytes.length }),
-    );
-  }
-
-  function deleteEntries(condition: string, parameter: SqlValue): Promise<void> {
-    return fileTransactions.releaseFiles((transaction) =>
-      transaction.runStatement(`DELETE FROM audio_cache WHERE ${condition}`, [parameter]),
     );
   }
 
@@ -76,8 +69,10 @@ export function createAudioCacheRepository({
         WHERE date_key < ?1 AND key IN (SELECT value FROM json_each(?2))`,
         [dateKey, JSON.stringify(keys)],
       ),
-    deleteEntriesBefore: (dateKey) => deleteEntries("date_key < ?", dateKey),
-    deleteEntriesByPrefix: (keyPrefix) => deleteEntries("instr(key, ?) = 1", keyPrefix),
+    deleteEntriesBefore: (dateKey) =>
+      fileTransactions.releaseFiles((transaction) =>
+        transaction.runStatement("DELETE FROM audio_cache WHERE date_key < ?", [dateKey]),
+      ),
   };
 }
 

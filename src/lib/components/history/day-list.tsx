@@ -39,9 +39,10 @@ function DayRow({ day, date }: { day: DaySummary; date: string }): ReactNode {
     date,
     t("history.sessionCount", { count: day.sessionCount }),
   ];
+  const noScoresText = t(day.sessionCount === 0 ? "history.listeningOnly" : "history.noScores");
   const spokenScores = bestScores
     ? SCORE_NAMES.map((name) => `${t(`common.scores.${name}`)} ${bestScores[name]}`)
-    : [t("history.noScores")];
+    : [noScoresText];
   return (
     <Touchable
       accessibilityLabel={[title, ...details, ...spokenScores].join(", ")}
@@ -61,7 +62,7 @@ function DayRow({ day, date }: { day: DaySummary; date: string }): ReactNode {
           <ScoreBars scores={bestScores} />
         ) : (
           <AppText variant="label" color="textMuted">
-            {t("history.noScores")}
+            {noScoresText}
           </AppText>
         )}
       </Card>

@@ -41,7 +41,6 @@ export function DayReviewContent({
         </View>
         {isModelReady && <NativeAudioButton sentence={sentence} />}
       </Card>
-      <TotalsCard day={day} />
       {recordingPairs.length === 0 && (
         <Notice tone="neutral" icon="microphone-off" message={t("history.day.noRecordings")} />
       )}
@@ -54,6 +53,7 @@ export function DayReviewContent({
           </Fragment>
         );
       })}
+      <TotalsCard day={day} />
     </>
   );
 }

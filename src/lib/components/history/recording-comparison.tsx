@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/audio-sources";
 import { Card } from "@/src/lib/components/card";
@@ -12,6 +12,9 @@ import { useLanguage } from "@/src/lib/hooks/use-language";
 import { usePlayback, type PlaybackControls } from "@/src/lib/hooks/use-playback";
 import { SPACING } from "@/src/lib/theme";
 import { ScoreBars } from "./score-bars";
+
+/** The window width, in points at the default text size, that two tiles need. */
+const MIN_SIDE_BY_SIDE_WIDTH = 260;
 
 const TIME_FORMAT = { month: "short", day: "numeric", hour: "numeric", minute: "2-digit" } as const;
 
@@ -25,18 +28,27 @@ type Props = {
 export function RecordingComparison({ recordings: { first, last }, subject }: Props): ReactNode {
   const { t } = useTranslation();
   const playback = usePlayback([first.recordingPath, last.recordingPath]);
-  const tiles =
-    first.id === last.id
-      ? [{ session: first, label: t("common.sources.recording") }]
-      : [
-          { session: first, label: t("history.comparison.first") },
-          { session: last, label: t("history.comparison.last") },
-        ];
+  const { width, fontScale } = useWindowDimensions();
+  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSingle = first.id === last.id;
+  const tiles = isSingle
+    ? [{ session: first, label: t("common.sources.recording") }]
+    : [
+        { session: first, label: t("history.comparison.first") },
+        { session: last, label: t("history.comparison.last") },
+      ];
   return (
     <>
-      <View style={styles.tiles}>
+      <View style={isSideBySide ? styles.row : styles.column}>
         {tiles.map((tile) => (
-          <RecordingTile key={tile.session.id} {...tile} subject={subject} playback={playback} />
+          <View key={tile.session.id} style={isSideBySide && styles.fill}>
+            <RecordingTile
+              {...tile}
+              subject={subject}
+              playback={playback}
+              isCompact={isSingle && getScores(first) === null}
+            />
+          </View>
         ))}
       </View>
       {playback.failedPath !== null && <PlaybackFailureNotice />}
@@ -49,21 +61,22 @@ type TileProps = {
   label: string;
   subject: string;
   playback: PlaybackControls;
+  isCompact: boolean;
 };
 
-function RecordingTile({ session, label, subject, playback }: TileProps): ReactNode {
+function RecordingTile({ session, label, subject, playback, isCompact }: TileProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { color } = AUDIO_SOURCE_STYLES.recording;
   const action = playback.playingPath === session.recordingPath ? "stop" : "play";
   const scores = getScores(session);
   return (
-    <Card style={styles.tile}>
-      <View>
-        <AppText variant="heading" isCentered>
+    <Card style={[styles.tile, isCompact && styles.compactTile]}>
+      <View style={isCompact && styles.fill}>
+        <AppText variant="heading" isCentered={!isCompact}>
           {label}
         </AppText>
-        <AppText variant="caption" color="textMuted" isCentered>
+        <AppText variant="caption" color="textMuted" isCentered={!isCompact}>
           {new Date(session.startedAt).toLocaleString(language, TIME_FORMAT)}
         </AppText>
       </View>
@@ -86,13 +99,9 @@ function RecordingTile({ session, label, subject, playback }: TileProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  // Tiles wrap onto separate lines when large text makes them too wide.
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: {
-    flexGrow: 1,
-    minWidth: "48%",
-    maxWidth: "100%",
-    alignItems: "center",
-    padding: SPACING.md,
-  },
+  row: { flexDirection: "row", gap: SPACING.sm },
+  column: { gap: SPACING.sm },
+  fill: { flex: 1 },
+  tile: { flexGrow: 1, alignItems: "center", padding: SPACING.md },
+  compactTile: { flexDirection: "row", paddingLeft: SPACING.lg },
 });

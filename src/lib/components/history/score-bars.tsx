@@ -16,7 +16,7 @@ export function ScoreBars({ scores, isStacked = false, color = "accent" }: Props
     <View style={isStacked ? styles.column : styles.row}>
       {SCORE_NAMES.map((name) => (
         <View key={name} style={styles.score}>
-          <View style={styles.caption}>
+          <View style={[styles.caption, isStacked && styles.stackedCaption]}>
             <AppText variant="caption" color="textMuted">
               {t(`common.scores.${name}`)}
             </AppText>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
-    justifyContent: "space-between",
     columnGap: SPACING.xs,
   },
+  stackedCaption: { justifyContent: "space-between" },
 });
