@@ -121,11 +121,13 @@ test("another source continues at the same word", async () => {
 test("the loop alternates native and learner on a tapped word until it is stopped", async () => {
   const app = await renderResult();
   const [session] = await app.services.storage.sessions.listSessions("2027-01-08");
+  const { audioOutput, files } = app.device;
   await pressControl("Alternate");
   await pressControl(words[1].text);
   for (const expectedPath of [getNativePath(app), session.recordingPath, getNativePath(app)]) {
     expect(getPlayingPath(app)).toBe(expectedPath);
-    expect(app.device.audioOutput.getPlayingUris()[0]).toContain("excerpt");
+    const soundingPath = files.getPath(audioOutput.getPlayingUris()[0]);
+    expect(getDurationSeconds(decodeWav(await files.readBytes(soundingPath)))).toBeLessThan(1);
     await finishSound(app);
   }
   await pressControl("Stop");

@@ -10,7 +10,7 @@ const PLAYBACK_RATES = [1, 0.75, 0.5];
 
 export type AudioSource = keyof typeof AUDIO_SOURCE_STYLES;
 
-/** `path` is null while the audio is unavailable. `words` is empty where no timing is known. */
+/** `path` is null while the audio is unavailable. Without `words`, it always plays whole. */
 export type Track = { path: string | null; words: TimeSpan[] };
 
 type Tracks = Partial<Record<AudioSource, Track>>;
@@ -113,6 +113,7 @@ export function usePlayingWordIndex({ tracks, selectedSource }: Comparison): num
 }
 
 function getSpan({ words }: Track, request: Request): Partial<TimeSpan> {
+  if (words.length === 0) return {};
   const { lastIndex, resumeIndex: firstIndex = request.firstIndex } = request;
   return {
     startSeconds: firstIndex === undefined ? undefined : words[firstIndex].startSeconds,

@@ -47,6 +47,7 @@ function reportStatus({ device, statistics }: Services, status: RecorderStatus):
     device.haptics.playFeedback("failure");
     announceMessage(i18n.t(`recording.problems.${status}.title`));
   }
+  if (status === "not_measured") announceMessage(i18n.t("result.notMeasured"));
   if (status === "permission_denied") statistics.trackFailure("microphone_denied");
   if (status === "failed") statistics.trackFailure("recording_failed");
 }

@@ -22,19 +22,19 @@ export type Result = {
 export function useResult(attempt: Attempt): Result {
   const { attempts } = useServices();
   const { plan, sentence } = usePracticeDay();
-  const isReading = attempt.feedback?.sentenceMatch === "same";
+  const { feedback, session } = attempt;
+  const isReading = feedback?.sentenceMatch === "same";
   const nativePath = useClip({ kind: "sentence", sentence }).path;
   const storedRendition = useRendition(sentence);
   const rendition = isReading ? anticipateProfile(storedRendition, attempt) : null;
   const ownVoicePath = getOwnVoicePath(rendition, nativePath);
-  // A source can continue at another's word only if all of them have word times.
-  const words = attempt.feedback ? sentence.referenceProsody.words : [];
+  const { words } = sentence.referenceProsody;
 
   const comparison = useComparison({
     native: { path: nativePath, words },
     recording: {
-      path: attempt.session?.recordingPath ?? null,
-      words: attempt.feedback?.words ?? [],
+      path: session?.recordingPath ?? null,
+      words: isReading ? feedback.words : [],
     },
     ...(isReading && { ownVoice: { path: ownVoicePath, words } }),
   });

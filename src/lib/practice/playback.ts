@@ -1,19 +1,15 @@
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { TimeSpan } from "@/src/lib/analysis/pcm";
-import { decodeWav, encodeWav } from "@/src/lib/analysis/wav";
 import type { AppLifecycle } from "@/src/lib/device/app-lifecycle";
 import type { AudioOutput, PlayerOptions, PlayerOutcome } from "@/src/lib/device/audio-output";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { logError, logRejection } from "@/src/lib/logger";
-import { cutExcerpt } from "./excerpt";
+import { deleteExcerpts, writeExcerpt } from "./excerpt";
 import { createPlayerPool } from "./player-pool";
 
 /** Shorter than the shortest word, so that the highlight skips none. */
 export const POSITION_INTERVAL_MS = 40;
-
-/** A timed pause would end late and with a click, so a span is played from a file of its own. */
-const EXCERPT_PATH = "playback/excerpt.wav";
 
 /** Keeps the position inside a span's last word, which ends exactly where the next word starts. */
 const SPAN_END_MARGIN_SECONDS = 0.001;
@@ -80,21 +76,20 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
 
   async function playSpan(path: string, options: PlayerOptions & TimeSpan): Promise<PlayerOutcome> {
     if (options.signal.aborted) return "stopped";
-    const excerpt = cutExcerpt(decodeWav(await files.readBytes(path)), options);
     try {
-      await files.writeBytes(EXCERPT_PATH, encodeWav(excerpt));
-      return await runPlayer(EXCERPT_PATH, { ...options, startSeconds: 0 }, (seconds) =>
+      const excerptPath = await writeExcerpt(files, path, options);
+      return await runPlayer(excerptPath, { ...options, startSeconds: 0 }, (seconds) =>
         Math.min(options.startSeconds + seconds, options.endSeconds - SPAN_END_MARGIN_SECONDS),
       );
     } finally {
-      await files.deleteFile(EXCERPT_PATH);
+      await deleteExcerpts(files);
     }
   }
 
   // A kill during playback leaves the excerpt behind.
   logRejection(
     "Deleting the excerpt failed",
-    runExclusively(() => files.deleteFile(EXCERPT_PATH)),
+    runExclusively(() => deleteExcerpts(files)),
   );
 
   appLifecycle.subscribe((state) => {

@@ -1,15 +1,9 @@
 import { useEffect, type ReactNode } from "react";
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { ColorName } from "@/src/lib/theme";
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+import { AnimatedPath } from "./animated-path";
 
 const FILL_TIMING = { duration: 500, easing: Easing.out(Easing.cubic) };
 

@@ -1,18 +1,12 @@
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
+import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
+import Svg from "react-native-svg";
 import { clamp } from "@/src/lib/analysis/math";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { Recorder } from "@/src/lib/practice/recorder";
 import type { ColorName } from "@/src/lib/theme";
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+import { AnimatedPath } from "./animated-path";
 
 /** One bar covers five levels of 10 ms. */
 const LEVELS_PER_BAR = 5;

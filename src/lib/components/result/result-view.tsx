@@ -7,6 +7,7 @@ import { PracticeHeader } from "@/src/lib/components/practice-header";
 import { ServerConsentSheet } from "@/src/lib/components/recognition/server-consent-sheet";
 import { AttemptNotices } from "@/src/lib/components/recording/recording-notices";
 import { Screen } from "@/src/lib/components/screen";
+import { SentenceCard } from "@/src/lib/components/sentence/sentence-card";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
 import { useResult } from "@/src/lib/hooks/use-result";
 import type { Attempt } from "@/src/lib/practice/attempts";
@@ -27,11 +28,13 @@ export function ResultView({ attempt }: { attempt: Attempt }): ReactNode {
       {!result.isReading && tipCard}
       <ScoreCard attempt={attempt} />
       <AttemptNotices attempt={attempt} />
-      {feedback && result.isReading && (
+      {feedback && result.isReading ? (
         <>
           {tipCard}
           <PitchChart sentence={sentence} feedback={feedback} comparison={result.comparison} />
         </>
+      ) : (
+        <SentenceCard sentence={sentence} comparison={result.comparison} canPlay />
       )}
       <SoundChip pair={pair} />
       {result.isReading && (
