@@ -10,6 +10,8 @@ export interface FakeFileStore extends FileStore {
   readonly contents: Map<string, Uint8Array>;
   /** A write that needs more stores the part that fits and rejects. Null is unreported and unlimited. */
   setFreeBytes(freeBytes: number | null): void;
+  /** The inverse of `getUri`. */
+  getPath(uri: string): string;
 }
 
 /** Keeps files in memory, so it works under fake timers. */
@@ -42,6 +44,7 @@ export function createFakeFileStore(): FakeFileStore {
     setFreeBytes(value) {
       freeBytes = value ?? Infinity;
     },
+    getPath: (uri) => uri.slice(ROOT_URI.length),
     getUri: (path) => ROOT_URI + path,
     getSizeBytes: async (path) => contents.get(path)?.length ?? null,
     listFiles: async (directory) =>
