@@ -68,8 +68,10 @@ export function selectFrames<Value>(values: Value[], ranges: FrameRange[]): Valu
   return ranges.flatMap((range) => values.slice(range.start, range.end));
 }
 
+/** An edge lies halfway between the centres of two frames. */
 export function convertRangeToSpan({ start, end }: FrameRange): TimeSpan {
-  return { startSeconds: start / FRAMES_PER_SECOND, endSeconds: end / FRAMES_PER_SECOND };
+  const getEdgeSeconds = (frame: number): number => Math.max(0, frame - 0.5) / FRAMES_PER_SECOND;
+  return { startSeconds: getEdgeSeconds(start), endSeconds: getEdgeSeconds(end) };
 }
 
 export function convertSpanToRange({ startSeconds, endSeconds }: TimeSpan): FrameRange {

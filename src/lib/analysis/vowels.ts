@@ -5,6 +5,8 @@ import type { PitchPath } from "./track-pitch";
 const MIN_VOWEL_FRAMES = 5;
 const MAX_STEP_SEMITONES = 1.2;
 const MIN_VOWEL_STRENGTH = 0.7;
+/** The thump of a tap is periodic too, but it decays faster than this from its start. */
+const MAX_DECAY_DB_PER_FRAME = 1.5;
 /** The learner's vowels peak this far above the room's noise. Background talk mostly does not. */
 const VOWEL_NOISE_MARGIN_DB = 12;
 /** A vowel this far below the loudest one belongs to someone else. */
@@ -26,7 +28,11 @@ export function findVowels(pitchPath: PitchPath, levelsDbfs: number[], noiseDbfs
   };
   const runs = findRuns(pitchPath.length, continuesPitch)
     .map(({ start, end }) => ({ start: start - 1, end }))
-    .filter(({ start, end }) => end - start >= MIN_VOWEL_FRAMES);
+    .filter(({ start, end }) => end - start >= MIN_VOWEL_FRAMES)
+    .filter(
+      ({ start, end }) =>
+        levelsDbfs[start + 1] - levelsDbfs[end - 1] < MAX_DECAY_DB_PER_FRAME * (end - start - 1),
+    );
   const peaksDbfs = runs.map(({ start, end }) => Math.max(...levelsDbfs.slice(start, end)));
   const thresholdDbfs = Math.max(
     noiseDbfs + VOWEL_NOISE_MARGIN_DB,

@@ -37,7 +37,7 @@ type Fault = Tip & { severity: number };
 
 /** The values at which a fault has severity 1. */
 const RATE_RATIO_LIMIT = 1.2;
-const PITCH_RANGE_RATIO_LIMIT = 0.5;
+const PITCH_RANGE_RATIO_LIMIT = 0.35;
 const INTONATION_SCORE_LIMIT = 70;
 
 /** A pause in the wrong position is always a fault, and a worse one the longer it is. */
