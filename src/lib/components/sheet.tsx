@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,8 +28,18 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
 
-  useEffect(() => modalRef.current?.present(), []);
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
+    modal?.present();
+    return () => {
+      isMountedRef.current = false;
+      // The library leaves a sheet on screen that unmounts before it has begun to open.
+      modal?.dismiss();
+    };
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== "android") return;
@@ -51,8 +61,8 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
       backgroundComponent={null}
       handleComponent={null}
       style={[styles.sheet, { backgroundColor: colors.surface }]}
-      // The library also reports the dismissal that follows an unmount, when the ref is null.
-      onDismiss={() => modalRef.current && onClose()}
+      // The library also reports the dismissal that follows an unmount.
+      onDismiss={() => isMountedRef.current && onClose()}
     >
       <BottomSheetScrollView>
         <View
