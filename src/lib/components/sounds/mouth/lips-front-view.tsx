@@ -9,7 +9,7 @@ import { createOutlinePath, type Point } from "./curves";
 const SCALE = 0.72;
 const LIP_THICKNESS = 10;
 const TOOTH_HEIGHT = 14;
-const TONGUE_TIP = { cy: -4, rx: 14, ry: 13 };
+const TONGUE_TIP = { cy: -1, rx: 15, ry: 9.5 };
 /** The opening's share of the width of the lips. */
 const OPENING_WIDTH_RATIO = 0.8;
 
