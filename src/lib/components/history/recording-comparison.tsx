@@ -79,6 +79,11 @@ function RecordingTile({ session, label, subject, playback, isCompact }: TilePro
         <AppText variant="caption" color="textMuted" isCentered={!isCompact}>
           {new Date(session.startedAt).toLocaleString(language, TIME_FORMAT)}
         </AppText>
+        {session.status === "not_measured" && (
+          <AppText variant="label" color="textMuted" isCentered={!isCompact}>
+            {t("history.comparison.notMeasured")}
+          </AppText>
+        )}
       </View>
       <IconButton
         icon={action}
@@ -89,11 +94,6 @@ function RecordingTile({ session, label, subject, playback, isCompact }: TilePro
         diameter={56}
       />
       {scores && <ScoreBars scores={scores} color={color} isStacked />}
-      {session.status === "not_measured" && (
-        <AppText variant="label" color="textMuted" isCentered>
-          {t("history.comparison.notMeasured")}
-        </AppText>
-      )}
     </Card>
   );
 }
