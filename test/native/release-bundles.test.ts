@@ -28,5 +28,7 @@ describe.each(["android", "ios"] as const)("the %s bundle", (platform) => {
 
 test("the About screen lists the licence of every bundled package", () => {
   const listedNames = licenses.entries.map(({ name }) => name);
-  expect(listBundledPackages(sources).filter((name) => !listedNames.includes(name))).toEqual([]);
+  expect(listBundledPackages(sources).filter(({ name }) => !listedNames.includes(name))).toEqual(
+    [],
+  );
 });
