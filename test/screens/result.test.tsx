@@ -96,7 +96,7 @@ test("marks an extra pause, and names its word in the tip", async () => {
 
 test("describes the contours for screen readers", async () => {
   await renderResult();
-  const description = /Native: highest on (“\w+”, falling).+My recording: highest on \1/;
+  const description = /Native: highest on (“\S+”, falling).+My recording: highest on \1/;
   expect(screen.getAllByRole("button", { name: description })).not.toEqual([]);
 });
 

@@ -15,8 +15,8 @@ const MIN_EXTENT_SEMITONES = 3;
 /** A smaller movement at the end of a phrase is heard as level. */
 const LEVEL_ENDING_SEMITONES = 1;
 
-/** About one syllable of 10 ms frames. The ending compares the last two such stretches. */
-const ENDING_FRAME_COUNT = 15;
+/** About half a syllable of 10 ms frames. The ending compares the last two such stretches. */
+const ENDING_FRAME_COUNT = 8;
 
 /** Semitones for each frame of the reference audio. Null is unvoiced. */
 type Contour = (number | null)[];

@@ -7,7 +7,7 @@ import { MIN_TARGET_SIZE } from "@/src/lib/theme";
 
 export const PAUSE_MARK_WIDTH = 20;
 
-/** A generous mean width of a letter, as a fraction of the font size. */
+/** The width of a letter as a fraction of the font size. An m or w is half as wide again. */
 const LETTER_WIDTH_EM = 0.56;
 const WORD_PADDING = 4;
 
@@ -41,7 +41,9 @@ export function layOutChart(
 ): ChartPhrase[] {
   function measureWord(wordIndex: number): WordBox {
     const span = sentence.referenceProsody.words[wordIndex];
-    const textWidth = sentence.words[wordIndex].text.length * LETTER_WIDTH_EM * fontSize;
+    const { text } = sentence.words[wordIndex];
+    const wideLetterCount = text.match(/[mw]/gi)?.length ?? 0;
+    const textWidth = (text.length + wideLetterCount / 2) * LETTER_WIDTH_EM * fontSize;
     return {
       wordIndex,
       width: clamp(textWidth + WORD_PADDING, MIN_TARGET_SIZE, width - PAUSE_MARK_WIDTH),
