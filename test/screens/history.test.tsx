@@ -93,8 +93,6 @@ test("the day review generates native audio only when asked", async () => {
 test("practising a day again adds to that day and leaves today open", async () => {
   const app = await renderWithHistory("/day/2027-01-07", 1);
   const { storage, catalog } = app.services;
-  // The sample recordings hold no speech from which to build a profile.
-  await storage.voiceProfile.resetProfile();
   await pressControl("Practise again");
   await answerAllTrials(catalog.getPairForDay(1).wordA);
   await recordSpeech(app);
