@@ -1,3 +1,4 @@
+import { PAIR_SIDES } from "@/src/lib/content/catalog";
 import type { SentenceDraft } from "./build-sentence";
 import { formatPairName } from "./content-error";
 import type { PackDraft, PairDraft } from "./draft-pack";
@@ -55,9 +56,14 @@ function* findPairFaults(
   for (const soundId of pair.soundIds) {
     if (!sounds.some(({ id }) => id === soundId)) yield `sounds.yaml has no sound "${soundId}"`;
   }
-  const hasGain = pair.voices.some(({ A, B }) => A?.contrastGain ?? B?.contrastGain);
-  if (hasGain && pair.words.A.phonemes.length !== pair.words.B.phonemes.length) {
-    yield "contrastGain needs two words with the same number of phonemes";
+  for (const voice of pair.voices) {
+    for (const side of PAIR_SIDES) {
+      const { phonemes } = pair.words[side];
+      const blendPhonemes = voice[side]?.blend?.phonemes ?? phonemes;
+      if (blendPhonemes.length !== phonemes.length) {
+        yield `${voice.name} blends "${phonemes}" with "${blendPhonemes}", which has another length`;
+      }
+    }
   }
 }
 

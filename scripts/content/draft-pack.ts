@@ -78,7 +78,7 @@ export function draftPair(source: PairSource, order: number, voices: PairVoiceSo
 export async function draftSentence(
   source: PairSource,
   order: number,
-  { name, contrastGain }: SentenceVoiceSource,
+  { name, blend }: SentenceVoiceSource,
 ): Promise<SentenceDraft> {
   const pairIpa = new Map(
     source.words.map((word, index) => [word.toLowerCase(), source.ipa[index]]),
@@ -96,15 +96,17 @@ export async function draftSentence(
     translation: source.translation,
     ...sentence,
     voice: name,
-    ...(contrastGain !== undefined && {
-      contrast: { phonemes: exchangePairWords(sentence, source), gain: contrastGain },
-    }),
+    blend: blend && { ...blend, phonemes: replacePairWords(sentence, source, blend.phonemes) },
   };
 }
 
-function exchangePairWords(sentence: PronouncedSentence, source: PairSource): string {
+function replacePairWords(
+  sentence: PronouncedSentence,
+  source: PairSource,
+  phonemes: string[],
+): string {
   const [first, second] = source.ipa.map(convertIpa);
-  const replacements = { [first]: second, [second]: first };
+  const replacements = { [first]: phonemes[0], [second]: phonemes[1] };
   const words = sentence.words.map((word) =>
     word.isPairWord ? { ...word, phonemes: replacements[word.phonemes] ?? word.phonemes } : word,
   );

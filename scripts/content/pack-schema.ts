@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { ContentPack } from "@/src/lib/content/types";
 import {
+  blendSchema,
   contrastSchema,
   pairSourceSchema,
   soundSourceSchema,
@@ -44,7 +45,7 @@ const sentence = z.strictObject({
   finalTone: z.enum(["rise", "fall"]),
   voice: voiceNameSchema,
   frameCounts,
-  contrast: z.strictObject({ phonemes: z.string(), gain: z.number() }).optional(),
+  blend: blendSchema.optional(),
   referenceProsody: z.strictObject({
     durationSeconds: seconds,
     words: z.array(timeSpan),

@@ -13,7 +13,8 @@ const CORRECTIONS = new Map(Object.entries({
   "wasn't": "ˈwʌzənt", without: "wɪˈðaʊt", really: "ˈriəli", outside: "ˌaʊtˈsaɪd",
   halfway: "ˌhæfˈweɪ", cucumber: "ˈkjuˌkʌmbɚ", monday: "ˈmʌnˌdeɪ", tuesday: "ˈtuzˌdeɪ",
   wednesday: "ˈwɛnzˌdeɪ", friday: "ˈfraɪˌdeɪ", saturday: "ˈsætɚˌdeɪ", awful: "ˈɔfəl",
-  every: "ˈɛvri", "aren't": "ɑrnt", usual: "ˈjuʒuəl", usually: "ˈjuʒuəli", compliment: "ˈkɑmpləmənt",
+  your: "jʊr", every: "ˈɛvri", "aren't": "ɑrnt", usual: "ˈjuʒuəl", usually: "ˈjuʒuəli",
+  compliment: "ˈkɑmpləmənt",
   bought: "bɔt", caught: "kɔt", cause: "kɔz", coffee: "ˈkɔfi", cost: "kɔst", dogs: "dɔgz",
 }));
 

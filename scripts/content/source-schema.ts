@@ -33,9 +33,11 @@ export const soundSourceSchema = z.strictObject({
 
 export const contrastSchema = z.strictObject({ id: text, label: text, labelKo: text });
 
+export const blendSchema = z.strictObject({ phonemes: z.string(), weight: z.number() });
+
 export const wordRepairSchema = z.strictObject({
   vowelFrameOffset: z.int().optional(),
-  contrastGain: z.number().positive().optional(),
+  blend: blendSchema.optional(),
 });
 
 const pairVoiceSchema = z.strictObject({
@@ -46,7 +48,8 @@ const pairVoiceSchema = z.strictObject({
 
 const sentenceVoiceSchema = z.strictObject({
   name: voiceNameSchema,
-  contrastGain: wordRepairSchema.shape.contrastGain,
+  /** `phonemes` holds what to blend word A with, then word B. */
+  blend: blendSchema.extend({ phonemes: z.tuple([z.string(), z.string()]) }).optional(),
 });
 
 /** `words` and `sentences` are keyed by "wordA/wordB", and `examples` by the example word. */

@@ -1,7 +1,7 @@
 """Speech recognizers that transcribe a clip or give the likelihood of candidate texts."""
 
 from copy import deepcopy
-from functools import cache
+from functools import cache, lru_cache
 from typing import Protocol
 
 import numpy as np
@@ -37,20 +37,24 @@ class Wav2Vec2Recognizer:
     def __init__(self, model_name: str) -> None:
         self.processor = Wav2Vec2Processor.from_pretrained(model_name)
         self.model = Wav2Vec2ForCTC.from_pretrained(model_name)
+        # A caller often transcribes a clip and then scores it.
+        self._get_log_probabilities = lru_cache(maxsize=1)(self._compute_log_probabilities)
 
     def transcribe_audio(self, samples: Samples) -> str:
-        return self.processor.decode(self._compute_log_probabilities(samples).argmax(-1))
+        return self.processor.decode(self._get_log_probabilities(samples.tobytes()).argmax(-1))
 
     def score_candidates(self, samples: Samples, candidates: list[str]) -> list[float]:
-        log_probabilities = self._compute_log_probabilities(samples)
+        log_probabilities = self._get_log_probabilities(samples.tobytes())
         return [self._score_text(log_probabilities, text) for text in candidates]
 
-    def _compute_log_probabilities(self, samples: Samples) -> torch.Tensor:
+    def _compute_log_probabilities(self, sample_bytes: bytes) -> torch.Tensor:
+        samples = np.frombuffer(sample_bytes, dtype=np.float32)
         inputs = self.processor(samples, sampling_rate=SAMPLE_RATE, return_tensors="pt")
         return self.model(inputs.input_values).logits[0].log_softmax(-1)
 
     def _score_text(self, log_probabilities: torch.Tensor, text: str) -> float:
-        labels = torch.tensor(self.processor.tokenizer(text.upper()).input_ids)
+        # The model ends every transcript with a word delimiter.
+        labels = torch.tensor(self.processor.tokenizer(f"{text.upper()} ").input_ids)
         loss = torch.nn.functional.ctc_loss(
             log_probabilities, labels, [len(log_probabilities)], [len(labels)], reduction="sum"
         )

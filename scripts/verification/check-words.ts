@@ -1,36 +1,31 @@
+import { getSpanSeconds } from "@/scripts/content/measure-timing";
 import type { Judges } from "@/scripts/lib/judges";
 import { computeMean } from "@/src/lib/analysis/math";
-import { countSyllables, PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
+import { countSyllables } from "@/src/lib/voice/kokoro/alphabet";
 import { findStressedVowel } from "@/src/lib/voice/kokoro/edit-intonation";
 import { FRAME_SECONDS, locatePhonemes } from "@/src/lib/voice/kokoro/sentence-tokens";
 import { countCarrierFrames, createCarrierScript } from "@/src/lib/voice/kokoro/word-audio";
 import { getMaxFormantHz, measureNuclei, measureVowel, type Vowel } from "./acoustic-measures";
+import { compareVowelLengths, getStressedVowel } from "./repairs";
+import { isRespelling } from "./transcription";
 import { measureMargin, type WordClip } from "./word-clips";
 
 /** In natural log-likelihood: the right word is about seven times as likely as the other. */
 const MIN_MARGIN = 2;
 /** Listeners notice a change of about 0.3 Bark in a vowel's formants. */
 const MIN_FORMANT_DISTANCE_BARK = 0.6;
-/** Formants are measured in this interval from the vowel's start, after the onset's transition. */
-const STEADY_VOWEL_SECONDS = { start: 0.05, end: 0.12 };
-
-/** In each of these contrasts the first vowel is the longer one. */
-const LENGTH_CONTRASTS = ["iɪ", "æɛ", "uʊ", "ɑʌ"];
-
-/** Returns 1 if the stressed vowel of `phonemes` should be the longer, -1 if the shorter, or 0. */
-export function compareVowelLengths(phonemes: string, otherPhonemes: string): number {
-  const [vowel, otherVowel] = [phonemes, otherPhonemes].map(getStressedVowel);
-  if (LENGTH_CONTRASTS.includes(vowel + otherVowel)) return 1;
-  return LENGTH_CONTRASTS.includes(otherVowel + vowel) ? -1 : 0;
-}
+/** A vowel is nearest to its target in this part of its span, which starts in the onset's release. */
+const STEADY_VOWEL_FRACTIONS = [0.55, 0.95];
 
 /** Runs the cheap checks, which need one clip. Returns null if it passes. */
 export async function findClipFault(judges: Judges, clip: WordClip): Promise<string | null> {
-  if (await hasAddedVowel(judges, clip)) return `"${clip.candidates[0]}" has an added vowel`;
+  const [word] = clip.candidates;
+  if (await hasAddedVowel(judges, clip)) return `"${word}" has an added vowel`;
   const margin = await measureMargin(judges, "wav2vec2", clip);
-  return margin > MIN_MARGIN
-    ? null
-    : `"${clip.candidates[0]}" has wav2vec2 margin ${margin.toFixed(1)}`;
+  if (margin > MIN_MARGIN) return null;
+  // wav2vec2 scores letters, so it can hear a rare word correctly and still misspell it.
+  if (await isRespelling(await judges.transcribeAudio("wav2vec2", clip.audio), word)) return null;
+  return `"${word}" has wav2vec2 margin ${margin.toFixed(1)}`;
 }
 
 /** Runs the checks that compare a voice's two clips. Returns null if they pass. */
@@ -74,15 +69,11 @@ async function findVowelFault(judges: Judges, clips: WordClip[]): Promise<string
 
 async function measureClipVowel(judges: Judges, { audio, plan }: WordClip): Promise<Vowel> {
   const words = locatePhonemes({ ...plan, ...createCarrierScript(plan.phonemes) });
-  const startSeconds =
-    findStressedVowel(words[words.length - 1]).startSeconds -
-    countCarrierFrames(plan.frameCounts) * FRAME_SECONDS;
-  return measureVowel(await judges.measureAcoustics(audio, getMaxFormantHz(plan.voice)), {
-    startSeconds: startSeconds + STEADY_VOWEL_SECONDS.start,
-    endSeconds: startSeconds + STEADY_VOWEL_SECONDS.end,
-  });
-}
-
-function getStressedVowel(phonemes: string): string {
-  return phonemes[phonemes.indexOf(PRIMARY_STRESS) + 1];
+  const vowel = findStressedVowel(words[words.length - 1]);
+  const offsetSeconds = vowel.startSeconds - countCarrierFrames(plan.frameCounts) * FRAME_SECONDS;
+  const [startSeconds, endSeconds] = STEADY_VOWEL_FRACTIONS.map(
+    (fraction) => offsetSeconds + fraction * getSpanSeconds(vowel),
+  );
+  const acoustics = await judges.measureAcoustics(audio, getMaxFormantHz(plan.voice));
+  return measureVowel(acoustics, { startSeconds, endSeconds });
 }

@@ -10,10 +10,10 @@ import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
 import { findSentenceFault } from "./check-sentence";
 import { hasAddedVowel } from "./check-words";
 import type { VoiceSearch } from "./choose-word-voices";
+import { listSentenceBlends } from "./repairs";
 import { findTranscriptFault } from "./transcription";
 
-const SPARE_VOICES: VoiceName[] = ["af_bella", "af_heart", "af_kore", "am_michael"];
-const SENTENCE_CONTRAST_GAIN = 0.5;
+const SPARE_VOICES: VoiceName[] = ["af_kore", "af_heart", "am_puck"];
 
 /** Returns the first rendering of the pair's sentence that passes every check, or null. */
 export async function chooseSentenceVoice(
@@ -22,12 +22,9 @@ export async function chooseSentenceVoice(
   order: number,
 ): Promise<SentenceVoiceSource | null> {
   const [first, second] = source.ipa.map(convertIpa);
-  const candidates: SentenceVoiceSource[] = [DEFAULT_VOICE, ...SPARE_VOICES].map((name) => ({
-    name,
-  }));
-  if (first.length === second.length) {
-    candidates.splice(1, 0, { name: DEFAULT_VOICE, contrastGain: SENTENCE_CONTRAST_GAIN });
-  }
+  const candidates = [DEFAULT_VOICE, ...SPARE_VOICES].flatMap((name) =>
+    listSentenceBlends(first, second).map((blend) => ({ name, blend })),
+  );
   for (const candidate of candidates) {
     const reference = await buildSentence(await draftSentence(source, order, candidate));
     const fault = await findSentenceFault(judges, reference, source.words);

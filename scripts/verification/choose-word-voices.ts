@@ -2,23 +2,17 @@ import type { PairDraft } from "@/scripts/content/draft-pack";
 import type { PairVoiceSource } from "@/scripts/content/source-schema";
 import type { Judges } from "@/scripts/lib/judges";
 import { PAIR_SIDES } from "@/src/lib/content/catalog";
-import type { PairSide, WordRepair } from "@/src/lib/content/types";
+import type { PairSide } from "@/src/lib/content/types";
 import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
-import { compareVowelLengths, findClipFault, findContrastFault } from "./check-words";
+import { findClipFault, findContrastFault } from "./check-words";
+import { listWordRepairs } from "./repairs";
 import { createWordClip, type WordClip } from "./word-clips";
 
 export const TARGET_VOICE_COUNT = 3;
 
-/** The model's best American voices, in the order in which they are tried. */
-const FEMALE_VOICES: VoiceName[] = ["af_sarah", "af_bella", "af_heart", "af_kore", "af_aoede"];
-const MALE_VOICES: VoiceName[] = ["am_michael", "am_fenrir", "am_puck", "am_eric"];
-
-/** A vowel of a length contrast always moves by a frame, since the model makes both about as long. */
-const REPAIR_LEVELS = [
-  { vowelFrameCount: 1, contrastGain: 0 },
-  { vowelFrameCount: 2, contrastGain: 0.5 },
-  { vowelFrameCount: 2, contrastGain: 0.9 },
-];
+/** American voices in the order in which they are tried. The later ones creak or fade more. */
+const FEMALE_VOICES: VoiceName[] = ["af_sarah", "af_kore", "af_aoede", "af_heart"];
+const MALE_VOICES: VoiceName[] = ["am_puck", "am_fenrir", "am_michael", "am_eric"];
 
 export type VoiceSearch = { judges: Judges; onRejection: (reason: string) => void };
 
@@ -72,31 +66,14 @@ async function findClearClip(
   side: PairSide,
   firstLevel: number,
 ): Promise<WordClip | null> {
-  for (const repair of listRepairs(pair, side).slice(firstLevel)) {
+  const otherWord = pair.words[side === "A" ? "B" : "A"];
+  for (const repair of listWordRepairs(pair.words[side].phonemes, otherWord.phonemes).slice(
+    firstLevel,
+  )) {
     const clip = await createWordClip(pair, side, name, repair);
     const fault = await findClipFault(judges, clip);
     if (fault === null) return clip;
     onRejection(`${name}: ${fault}`);
   }
   return null;
-}
-
-/** Returns the renderings to try, mildest first. Undefined is the model's own. */
-export function listRepairs(
-  { words }: Pick<PairDraft, "words">,
-  side: PairSide,
-): (WordRepair | undefined)[] {
-  const lengthSign =
-    (side === "A" ? 1 : -1) * compareVowelLengths(words.A.phonemes, words.B.phonemes);
-  // Features can be compared only where both words have the same tokens to spread them over.
-  const canExtrapolate = words.A.phonemes.length === words.B.phonemes.length;
-  return REPAIR_LEVELS.filter((level) => canExtrapolate || level.contrastGain === 0).map(
-    ({ vowelFrameCount, contrastGain }) =>
-      lengthSign === 0 && contrastGain === 0
-        ? undefined
-        : {
-            ...(lengthSign !== 0 && { vowelFrameOffset: lengthSign * vowelFrameCount }),
-            ...(contrastGain !== 0 && { contrastGain }),
-          },
-  );
 }

@@ -13,15 +13,24 @@ export async function findTranscriptFault(
   audio: PcmAudio,
   text: string,
 ): Promise<string | null> {
-  const expectedSounds = await getSounds(text);
   const transcripts: string[] = [];
   for (const recognizer of RECOGNIZERS) {
     const transcript = await judges.transcribeAudio(recognizer, audio);
-    const isSameSpelling = spellOutText(transcript).join("") === spellOutText(text).join("");
-    if (isSameSpelling || (await getSounds(transcript)) === expectedSounds) return null;
+    if (getLetters(transcript) === getLetters(text) || (await isRespelling(transcript, text)))
+      return null;
     transcripts.push(`${recognizer} heard "${transcript}"`);
   }
   return transcripts.join(", ");
+}
+
+/** Whether `transcript` has the sounds of `text` in another spelling: "cheesie" for "cheesy". */
+export async function isRespelling(transcript: string, text: string): Promise<boolean> {
+  if (getLetters(transcript) === getLetters(text)) return false;
+  return (await getSounds(transcript)) === (await getSounds(text));
+}
+
+function getLetters(text: string): string {
+  return spellOutText(text).join("");
 }
 
 async function getSounds(text: string): Promise<string> {

@@ -22,8 +22,7 @@ export async function createWordClip(
   repair: WordRepair | undefined,
 ): Promise<WordClip> {
   const { phonemes } = pair.words[side];
-  const contrastPhonemes = pair.words[side === "A" ? "B" : "A"].phonemes;
-  const plan = { ...(await planWord(phonemes, voice, repair)), phonemes, contrastPhonemes, voice };
+  const plan = { ...(await planWord(phonemes, voice, repair)), phonemes, voice };
   return {
     candidates: side === "A" ? [pair.wordA, pair.wordB] : [pair.wordB, pair.wordA],
     repair,

@@ -14,12 +14,17 @@ export type PairWord = {
   phonemes: string;
 };
 
+/**
+ * Moves the model's features toward those of `phonemes`, a string of the same length, by `weight`
+ * times their difference. A negative weight moves them away, which exaggerates a contrast.
+ */
+export type Blend = { phonemes: string; weight: number };
+
 /** Changes that make a word clearer in a voice that blurs it with the other word of its pair. */
 export type WordRepair = {
   /** Frames added to the stressed vowel, or removed if negative. `frameCounts` includes them. */
   vowelFrameOffset?: number;
-  /** Moves the word's features away from the other word's, by this share of their difference. */
-  contrastGain?: number;
+  blend?: Blend;
 };
 
 /** `frameCounts` covers the word's carrier phrase too. */
@@ -83,11 +88,8 @@ export type Sentence = {
   voice: VoiceName;
   /** The model's frames for each token. They are stored so that every device has this timing. */
   frameCounts: number[];
-  /**
-   * Present where the voice blurs the pair's words. The features move away from those of `phonemes`,
-   * the model's input with the words exchanged, by `gain` times their difference.
-   */
-  contrast?: { phonemes: string; gain: number };
+  /** Present where the voice blurs the pair's words. Its `phonemes` are the whole model input. */
+  blend?: Blend;
   referenceProsody: ReferenceProsody;
 };
 

@@ -34,15 +34,15 @@ export function silenceToken(encoded: EncoderOutput, tokenIndex: number): void {
   encoded.f0Hz.fill(0, startIndex, endIndex);
 }
 
-/** Moves `features` in place away from `otherFeatures`, by `gain` times their difference. */
-export function extrapolateFeatures(
+/** Moves `features` in place toward `otherFeatures`, by `weight` times their difference. */
+export function blendFeatures(
   features: Float32Array,
   otherFeatures: Float32Array,
-  gain: number,
+  weight: number,
 ): void {
   const count = features.length;
   for (let index = 0; index < count; index++) {
-    features[index] += gain * (features[index] - otherFeatures[index]);
+    features[index] += weight * (otherFeatures[index] - features[index]);
   }
 }
 

@@ -28,10 +28,5 @@ function getWordPlan(utterance: Exclude<Utterance, { kind: "sentence" }>): WordP
       `Pair ${pair.id} has ${pair.voices.length} voices; got index ${voiceIndex}`,
     );
   }
-  return {
-    ...voice[side],
-    voice: voice.name,
-    phonemes: pair.words[side].phonemes,
-    contrastPhonemes: pair.words[side === "A" ? "B" : "A"].phonemes,
-  };
+  return { ...voice[side], voice: voice.name, phonemes: pair.words[side].phonemes };
 }

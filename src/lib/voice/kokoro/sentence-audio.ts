@@ -3,13 +3,7 @@ import type { Sentence } from "@/src/lib/content/types";
 import type { InferenceRuntime } from "@/src/lib/device/inference-runtime";
 import type { ConversionSource } from "../conversion/convert-voice";
 import { runEncoder, type EncoderOutput } from "../model-graphs";
-import {
-  decodeClip,
-  extrapolateFeatures,
-  getTimbre,
-  silenceToken,
-  sliceFrames,
-} from "./acoustic-frames";
+import { decodeClip, blendFeatures, getTimbre, silenceToken, sliceFrames } from "./acoustic-frames";
 import { editIntonation } from "./edit-intonation";
 import {
   BREAK_SYMBOL,
@@ -38,14 +32,14 @@ export async function encodeSentence(
     if (symbol === BREAK_SYMBOL) silenceToken(encoded, index + 1);
   });
   const { frameCounts, timbres } = encoded;
-  if (plan.contrast !== undefined) {
+  if (plan.blend !== undefined) {
     const otherInput = {
       ...input,
-      phonemes: plan.contrast.phonemes,
+      phonemes: plan.blend.phonemes,
       frameCountOverrides: frameCounts,
     };
     const other = await runEncoder(runtime, otherInput, signal);
-    extrapolateFeatures(encoded.features, other.features, plan.contrast.gain);
+    blendFeatures(encoded.features, other.features, plan.blend.weight);
   }
   const frames = sliceFrames(encoded, getClipRange(frameCounts, 1));
   return { ...frames, f0Hz: editIntonation(frames.f0Hz, { ...plan, frameCounts }), timbres };

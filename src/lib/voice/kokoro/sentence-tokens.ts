@@ -32,7 +32,7 @@ export type SentenceScript = {
 };
 
 /** Everything that determines the native audio of a sentence. */
-export type SentencePlan = SentenceScript & Pick<Sentence, "voice" | "frameCounts" | "contrast">;
+export type SentencePlan = SentenceScript & Pick<Sentence, "voice" | "frameCounts" | "blend">;
 
 export type PhonemeSpan = TimeSpan & { symbol: string; hasPrimaryStress: boolean };
 

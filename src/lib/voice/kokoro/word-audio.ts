@@ -6,12 +6,7 @@ import { decodeClip, getTimbre } from "./acoustic-frames";
 import { encodeSentence } from "./sentence-audio";
 import { BREAK_SYMBOL, getClipRange, joinPhonemes, type SentenceScript } from "./sentence-tokens";
 
-export type WordPlan = WordRendering & {
-  phonemes: string;
-  voice: VoiceName;
-  /** The other word of the pair, which `contrastGain` moves away from. */
-  contrastPhonemes?: string;
-};
+export type WordPlan = WordRendering & { phonemes: string; voice: VoiceName };
 
 /**
  * Returns "The word is, X." A word that is encoded alone often gains a vowel, which is the learners'
@@ -31,19 +26,16 @@ export function createCarrierScript(phonemes: string): SentenceScript {
 /** Synthesizes the word in its carrier, and cuts it out in the pause before it. */
 export async function synthesizeWord(
   runtime: InferenceRuntime,
-  { phonemes, voice, frameCounts, contrastGain, contrastPhonemes }: WordPlan,
+  { phonemes, voice, frameCounts, blend }: WordPlan,
   signal?: AbortSignal,
 ): Promise<PcmAudio> {
-  const script = createCarrierScript(phonemes);
-  const contrast =
-    contrastGain === undefined || contrastPhonemes === undefined
-      ? undefined
-      : { gain: contrastGain, phonemes: joinPhonemes(createCarrierScript(contrastPhonemes)) };
-  const encoded = await encodeSentence(
-    runtime,
-    { ...script, voice, frameCounts, contrast },
-    signal,
-  );
+  const plan = {
+    ...createCarrierScript(phonemes),
+    voice,
+    frameCounts,
+    blend: blend && { ...blend, phonemes: joinPhonemes(createCarrierScript(blend.phonemes)) },
+  };
+  const encoded = await encodeSentence(runtime, plan, signal);
   const timbre = getTimbre(encoded.timbres, voice);
   const startFrame = countCarrierFrames(frameCounts);
   return decodeClip(runtime, { ...encoded, timbre }, { startFrame, signal });
