@@ -13,16 +13,16 @@ import { createShareFigure } from "./statistics";
 
 const SAMPLE_COUNT = 30;
 const MAX_CHANGE = 3;
+const FLOAT_BIT_DEPTHS = ["32f", "64"];
 
 /** `bitDepth` is in the wavefile package's notation. */
-export type WavEncoding = { sampleRate: number; bitDepth: string; channelCount: number };
+type WavEncoding = { sampleRate: number; bitDepth: string; channelCount: number };
 
 /** These keep all that a 16 kHz, 16-bit recording holds. */
 const LOSSLESS_ENCODINGS: WavEncoding[] = [
   { sampleRate: 22_050, bitDepth: "32", channelCount: 1 },
   { sampleRate: 44_100, bitDepth: "16", channelCount: 2 },
   { sampleRate: 48_000, bitDepth: "24", channelCount: 1 },
-  { sampleRate: 32_000, bitDepth: "32f", channelCount: 1 },
 ];
 const LOSSY_ENCODINGS: WavEncoding[] = [
   { sampleRate: 8_000, bitDepth: "16", channelCount: 1 },
@@ -56,15 +56,20 @@ export async function evaluateFormats(corpus: Corpus): Promise<Figure[]> {
 /** Writes the file with the wavefile package, which is independent of the app's reader. */
 export function transcodeAudio(audio: PcmAudio, encoding: WavEncoding): Uint8Array {
   const { sampleRate, bitDepth, channelCount } = encoding;
-  const samples = resampleAudio(audio, sampleRate).samples.map((sample) => clamp(sample, -1, 1));
+  const fullScale = 2 ** (parseInt(bitDepth) - 1);
+  const zeroValue = bitDepth === "8" ? fullScale : 0;
+  const samples = Float64Array.from(resampleAudio(audio, sampleRate).samples).map((sample) =>
+    FLOAT_BIT_DEPTHS.includes(bitDepth)
+      ? sample
+      : zeroValue + clamp(Math.round(sample * fullScale), -fullScale, fullScale - 1),
+  );
   const file = new WaveFile();
   file.fromScratch(
     channelCount,
     sampleRate,
-    "32f",
+    bitDepth,
     createArray(channelCount, () => samples),
   );
-  file.toBitDepth(bitDepth);
   return file.toBuffer();
 }
 

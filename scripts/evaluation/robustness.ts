@@ -72,8 +72,8 @@ function listConditions(cafeNoise: PcmAudio, judges: Judges): Condition[] {
     { name: "Thump of the tap", degrade: ({ audio }) => prependThump(audio) },
     { name: "Cough before the sentence", degrade: ({ audio }) => prependCough(audio) },
     {
-      name: "First word repeated",
-      degrade: ({ audio, measurement }) => repeatSpan(audio, measurement.words[0]),
+      name: "Second word repeated",
+      degrade: ({ audio, measurement }) => repeatSpan(audio, measurement.words[1]),
     },
     {
       name: "Creak on the last word",

@@ -21,7 +21,7 @@ const MARGIN_FRAMES = 40;
 const BLOCK_FRAMES = 3;
 /** The second pass compares single frames within this distance of the first pass's path. */
 const BAND_RADIUS_BLOCKS = 3;
-const BAND_RADIUS_STATES = 8;
+const BAND_RADIUS_STATES = 16;
 /** A learner may say any part this many times as fast as the reference. */
 const MAX_LOCAL_SPEED = 3;
 const GAP_ENTRY_COST = 1.5;

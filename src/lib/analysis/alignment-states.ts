@@ -2,7 +2,8 @@ import type { FrameRange } from "./frames";
 
 /** Costs are in the unit of the cosine distance between two frames. */
 const STAY_COST = 0.1;
-const SKIP_COST = 0.2;
+/** Grows with the square of the states skipped, so that squeezing a whole word away is dear. */
+const SKIP_COST = 0.17;
 
 /** A stretch of the reference or, if `vector` is null, the optional gap before word `wordIndex`. */
 export type AlignmentState = {
@@ -34,7 +35,7 @@ export function createAlignmentStates(options: StateOptions): AlignmentState[] {
     const stepCosts = [vector ? STAY_COST : 0];
     let skippedCount = 0;
     for (let index = states.length - 1; index >= 0 && skippedCount < maxAdvance; index--) {
-      stepCosts.push(entryCost + skippedCount * SKIP_COST);
+      stepCosts.push(entryCost + SKIP_COST * skippedCount ** 2);
       if (states[index].vector) skippedCount++;
     }
     states.push({ vector, wordIndex, referenceFrame, stepCosts });

@@ -1,17 +1,16 @@
 import { clamp } from "./math";
 
-/** Native speakers' pitch ranges differ by this factor, so the learner's is scaled by up to it. */
-const MAX_RANGE_SCALE = 1.5;
+/**
+ * Speakers' pitch ranges differ, so the learner's is scaled toward the reference's within these
+ * limits. Listeners forgive a wide range more readily than a narrow one.
+ */
+const MIN_RANGE_SCALE = 0.67;
+const MAX_RANGE_SCALE = 1.2;
 /**
  * The share of the distance that is taken without each contour's linear trend. Most sentences
  * fall, so without it a plain downward glide would outscore native speakers.
  */
 const DETRENDED_SHARE = 0.4;
-/**
- * The weight of |u||v| in the distance's denominator. It leaves a flat or opposite melody at
- * distance 1 or more, and puts a lively but unrelated one at 0.73.
- */
-const RANGE_CREDIT = 0.75;
 /** In squared semitones. Keeps the distance between two flat contours finite. */
 const MIN_VARIANCE = 1e-6;
 
@@ -74,7 +73,7 @@ export function findNearestContour(samples: PitchSample[], contours: number[][])
 
 function computeDistance(learner: Moments, reference: Moments, covariance: number): number {
   const rangeRatio = Math.sqrt(reference.variance / learner.variance);
-  const scale = clamp(rangeRatio, 1 / MAX_RANGE_SCALE, MAX_RANGE_SCALE);
+  const scale = clamp(rangeRatio, MIN_RANGE_SCALE, MAX_RANGE_SCALE);
   const whole = normalizeDistance(
     scale ** 2 * learner.variance,
     reference.variance,
@@ -88,9 +87,11 @@ function computeDistance(learner: Moments, reference: Moments, covariance: numbe
   return whole + DETRENDED_SHARE * (detrended - whole);
 }
 
-/** Returns |u - v|² / (|u|² + |v|² + RANGE_CREDIT |u||v|) from |u|², |v|² and u·v. */
+/**
+ * Returns |u - v|² / (|u|² + |u||v| + |v|²) from |u|², |v|² and u·v: 0 for the same melody, 2/3 for
+ * an unrelated one of the same range, 1 for a flat one and 4/3 for the opposite.
+ */
 function normalizeDistance(varianceU: number, varianceV: number, covariance: number): number {
   const totalVariance = varianceU + varianceV;
-  const credit = RANGE_CREDIT * Math.sqrt(varianceU * varianceV);
-  return (totalVariance - 2 * covariance) / (totalVariance + credit);
+  return (totalVariance - 2 * covariance) / (totalVariance + Math.sqrt(varianceU * varianceV));
 }

@@ -32,9 +32,9 @@ export function detectSpeech({ levelsDbfs, periodicity }: FrameFeatures): Detect
   const activeDbfs = Math.max(noiseDbfs + ACTIVE_NOISE_MARGIN_DB, peakDbfs - ACTIVE_RANGE_DB);
   const isActive = (frame: number): boolean => levelsDbfs[frame] > activeDbfs;
   const pitchPath = findPitchPath(periodicity);
-  const vowelRanges = findVowels(pitchPath, levelsDbfs, noiseDbfs).ranges;
+  const { ranges: vowelRanges, reducedRanges } = findVowels(pitchPath, levelsDbfs, noiseDbfs);
   const isNearVowel = new Uint8Array(levelsDbfs.length);
-  for (const { start, end } of vowelRanges) {
+  for (const { start, end } of [...vowelRanges, ...reducedRanges]) {
     isNearVowel.fill(1, Math.max(0, start - CONSONANT_REACH_FRAMES), end + CONSONANT_REACH_FRAMES);
   }
   // Creak has no stable pitch, so a loud sound that continues a vowel counts in full.

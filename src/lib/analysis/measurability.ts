@@ -9,8 +9,8 @@ const MIN_SPEECH_DBFS = -45;
 const MIN_SENTENCE_FRAMES = 1.0 * FRAMES_PER_SECOND;
 /** Speech peaks at least this far above its background. Steady noise and babble do not. */
 const MIN_DYNAMIC_RANGE_DB = 14;
-/** Vowels fill about half of the active frames of speech, and a tenth in the creakiest voices. */
-const MIN_VOWEL_SHARE = 0.1;
+/** Vowels fill about half of the active frames of speech: less in creak, or in a word like "fixed". */
+const MIN_VOWEL_SHARES = { sentence: 0.1, word: 0.05 };
 /**
  * A stage whisper has some vowels, though under a third of its frames. Unlike creak, it also has
  * under three fifths of its power in the band that carries the pitch.
@@ -29,7 +29,7 @@ export function findNotMeasuredCause(
   mode: "sentence" | "word",
 ): NotMeasuredCause | null {
   const minFrameCount = mode === "sentence" ? MIN_SENTENCE_FRAMES : 0;
-  if (!hasVoice(speech) || isWhisper(features, speech)) {
+  if (!hasVoice(speech, MIN_VOWEL_SHARES[mode]) || isWhisper(features, speech)) {
     if (speech.peakDbfs <= MIN_SPEECH_DBFS) return "too_quiet";
     if (speech.noiseDbfs > MIN_SPEECH_DBFS) return "too_noisy";
     return countFrames(speech.activeRanges) < minFrameCount ? "too_short" : "too_quiet";
@@ -38,9 +38,9 @@ export function findNotMeasuredCause(
   return countFrames(speech.speechRanges) < minFrameCount ? "too_short" : null;
 }
 
-function hasVoice(speech: DetectedSpeech): boolean {
+function hasVoice(speech: DetectedSpeech, minVowelShare: number): boolean {
   const dynamicRangeDb = speech.peakDbfs - speech.noiseDbfs;
-  return dynamicRangeDb >= MIN_DYNAMIC_RANGE_DB && computeVowelShare(speech) >= MIN_VOWEL_SHARE;
+  return dynamicRangeDb >= MIN_DYNAMIC_RANGE_DB && computeVowelShare(speech) >= minVowelShare;
 }
 
 function isWhisper({ periodicity }: FrameFeatures, speech: DetectedSpeech): boolean {

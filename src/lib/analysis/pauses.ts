@@ -16,13 +16,13 @@ const MIN_QUIET_RANGE_DB = 8;
 const MAX_CLICK_FRAMES = 2;
 /** The alignment's uncertainty at each end of a quiet run. */
 const ALIGNMENT_TOLERANCE_FRAMES = 3;
-/** Before its own pauses the reference fades out slowly, and only this much of that is a closure. */
-const MAX_BREAK_CLOSURE_FRAMES = 7;
+/** At a marked break the reference is silent itself, so a typical closure is discounted instead. */
+const BREAK_CLOSURE_FRAMES = 4;
 
 export type Pause = FrameRange & { afterWordIndex: number };
 
 /**
- * Finds where the learner is quiet for 150 ms longer than the reference's words are there, so that
+ * Finds where the learner is quiet for 150 ms longer than the reference is there, so that
  * a stop closure is not a pause. `levelsDb` and `noiseDb` are relative to the speech level.
  */
 export function findPauses(
@@ -46,28 +46,19 @@ export function findPauses(
 
     const overlaps = gaps.map((gap) => intersectRanges(gap, run));
     const afterWordIndex = findMaxIndex(overlaps.map(({ start, end }) => end - start));
-    const closureFrames = Math.min(
-      countQuietWordFrames(reference, { start: frameBefore, end: frameAfter + 1 }, quietDb),
-      reference.sentence.words[afterWordIndex].hasBreakAfter ? MAX_BREAK_CLOSURE_FRAMES : Infinity,
-    );
+    const closureFrames = reference.sentence.words[afterWordIndex].hasBreakAfter
+      ? BREAK_CLOSURE_FRAMES
+      : reference.levelsDb
+          .slice(
+            Math.max(0, frameBefore - ALIGNMENT_TOLERANCE_FRAMES),
+            frameAfter + ALIGNMENT_TOLERANCE_FRAMES + 1,
+          )
+          .filter((level) => level < quietDb).length;
     if (run.end - run.start - closureFrames < MIN_PAUSE_FRAMES) return [];
     // The gap between the aligned words has the exact edges. A pause inside a word has no gap.
     const overlap = overlaps[afterWordIndex];
     return { ...(overlap.end - overlap.start >= MIN_PAUSE_FRAMES ? overlap : run), afterWordIndex };
   });
-}
-
-function countQuietWordFrames(reference: Reference, range: FrameRange, quietDb: number): number {
-  const widened = {
-    start: range.start - ALIGNMENT_TOLERANCE_FRAMES,
-    end: range.end + ALIGNMENT_TOLERANCE_FRAMES,
-  };
-  let count = 0;
-  for (const word of reference.wordRanges) {
-    const { start, end } = intersectRanges(word, widened);
-    for (let frame = start; frame < end; frame++) if (reference.levelsDb[frame] < quietDb) count++;
-  }
-  return count;
 }
 
 /** For disjoint ranges, `end - start` is minus their distance. */

@@ -3,8 +3,8 @@ import { createAcceptedContours } from "./accepted-contours";
 import { convertPitchToContour, removeShortRuns } from "./contour";
 import { detectSpeech } from "./detect-speech";
 import { extractFeatures } from "./frame-features";
-import { convertSpanToRange, selectFrames, type FrameRange } from "./frames";
-import { computeColumnMeans } from "./math";
+import { convertSpanToRange, findRuns, selectFrames, type FrameRange } from "./frames";
+import { clamp, computeColumnMeans } from "./math";
 import { BAND_COUNT, warpSpectra } from "./mel-spectrum";
 import { getDurationSeconds, type PcmAudio } from "./pcm";
 import { runTimeSlicedLoop } from "./time-slicing";
@@ -18,6 +18,10 @@ const VOCAL_TRACT_WARPS = [
   { factor: 0.88, minPitchHz: 0, maxPitchHz: 200 },
   { factor: 1.12, minPitchHz: 200, maxPitchHz: Infinity },
 ];
+
+/** This far below the speech level, and for longer than a stop closure, the voice is between words. */
+const SILENCE_DB = -30;
+const MIN_SILENCE_FRAMES = 9;
 
 type VocalTract = (typeof VOCAL_TRACT_WARPS)[number] & {
   spectra: number[][];
@@ -41,16 +45,18 @@ export type Reference = {
 export async function prepareReference(sentence: Sentence, audio: PcmAudio): Promise<Reference> {
   const features = await extractFeatures(audio);
   const speech = detectSpeech(features);
-  const frameCount = features.spectra.length;
-  const wordRanges = sentence.referenceProsody.words
-    .map(convertSpanToRange)
-    .map(({ start, end }) => ({ start, end: Math.min(frameCount, Math.max(end, start + 1)) }));
-  if (speech.speechRanges.length === 0 || wordRanges.some(({ start }) => start >= frameCount)) {
+  const levelsDb = features.levelsDbfs.map((level) => level - speech.speechDbfs);
+  const labelledRanges = sentence.referenceProsody.words.map(convertSpanToRange);
+  if (
+    speech.speechRanges.length === 0 ||
+    labelledRanges.some(({ start }) => start >= levelsDb.length)
+  ) {
     throw new Error(
       `The reference audio (${getDurationSeconds(audio)} s) does not hold the words of sentence ${sentence.id}.`,
     );
   }
 
+  const wordRanges = trimSilences(labelledRanges, levelsDb);
   const vocalTracts: VocalTract[] = [];
   await runTimeSlicedLoop(VOCAL_TRACT_WARPS.length, (index) => {
     const spectra = warpSpectra(features.spectra, VOCAL_TRACT_WARPS[index].factor);
@@ -62,8 +68,26 @@ export async function prepareReference(sentence: Sentence, audio: PcmAudio): Pro
     sentence,
     wordRanges,
     vocalTracts,
-    levelsDb: features.levelsDbfs.map((level) => level - speech.speechDbfs),
+    levelsDb,
     isVoiced: contour.map((semitones) => semitones !== null),
     contours: await createAcceptedContours(contour, sentence.referenceProsody),
   };
+}
+
+/**
+ * The model leaves short silences between some words. As part of a word, such a silence would
+ * attract the learner's pause to the wrong side of it.
+ */
+function trimSilences(wordRanges: FrameRange[], levelsDb: number[]): FrameRange[] {
+  const silences = findRuns(levelsDb.length, (frame) => levelsDb[frame] < SILENCE_DB);
+  const findSilence = (frame: number): FrameRange | undefined =>
+    silences.find(
+      ({ start, end }) => end - start >= MIN_SILENCE_FRAMES && start <= frame && frame < end,
+    );
+  return wordRanges.map((word) => {
+    const wordEnd = clamp(word.end, word.start + 1, levelsDb.length);
+    const start = findSilence(word.start)?.end ?? word.start;
+    const end = findSilence(wordEnd - 1)?.start ?? wordEnd;
+    return start < end ? { start, end } : { start: word.start, end: wordEnd };
+  });
 }

@@ -13,8 +13,9 @@ import { computeVoicingThresholds } from "./voicing-threshold";
 const VOICING_CHANGE_COST = 0.3;
 const JUMP_COST_PER_SEMITONE = 0.06;
 
-/** A speaker rarely leaves this distance from their median. Octave errors and other voices do. */
-const REGISTER_RADIUS_SEMITONES = 7;
+/** A speaker rarely leaves this range around their median. Octave errors and other voices do. */
+const REGISTER_BELOW_SEMITONES = 8;
+const REGISTER_ABOVE_SEMITONES = 11;
 const REGISTER_COST_PER_SEMITONE = 0.03;
 /** The frames that set the register are this periodic and this close to the peak level. */
 const CONFIDENT_STRENGTH = 0.7;
@@ -101,6 +102,7 @@ function estimateRegister(frames: PeriodicityFrame[], peakDbfs: number): number 
 
 function computeRegisterCost(candidate: PitchCandidate, register: number | null): number {
   if (register === null) return 0;
-  const excess = Math.abs(candidate.semitones - register) - REGISTER_RADIUS_SEMITONES;
+  const offset = candidate.semitones - register;
+  const excess = Math.max(offset - REGISTER_ABOVE_SEMITONES, -offset - REGISTER_BELOW_SEMITONES);
   return excess > 0 ? REGISTER_COST_PER_SEMITONE * excess : 0;
 }
