@@ -26,7 +26,7 @@ const SECTIONS: Record<string, (corpus: Corpus, judges: Judges) => Promise<Figur
   intonation: evaluateIntonation,
   robustness: evaluateRobustness,
   tips: evaluateTips,
-  "own-voice": (corpus) => evaluateOwnVoice(corpus.directory),
+  "own-voice": evaluateOwnVoice,
 };
 
 const USAGE = `Usage: npm run evaluate:speech -- DIRECTORY [SECTION...] [--speakers ${SPEAKER_PARTS.join("|")}]
@@ -51,6 +51,14 @@ function parseArguments(): { corpus: Corpus; sectionNames: string[] } {
 runCommand(async () => {
   const { corpus, sectionNames } = parseArguments();
   await runWithJudges(async (judges) => {
-    for (const name of sectionNames) reportFigures(name, await SECTIONS[name](corpus, judges));
+    for (const name of sectionNames) {
+      try {
+        reportFigures(name, await SECTIONS[name](corpus, judges));
+      } catch (error) {
+        // The other sections need neither this one's recordings nor, perhaps, the Python judges.
+        console.log(`\n${name}\nFAIL  ${(error as Error).message}`);
+        process.exitCode = 1;
+      }
+    }
   });
 });

@@ -1,22 +1,15 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { WaveFile } from "wavefile";
 import { z } from "zod";
 import type { Figure } from "@/scripts/lib/figures";
-import { clamp, createArray } from "@/src/lib/analysis/math";
-import type { PcmAudio } from "@/src/lib/analysis/pcm";
-import { resampleAudio } from "@/src/lib/analysis/resample";
 import { decodeWav, WavFormatError } from "@/src/lib/analysis/wav";
 import { readLearnerClips, readManifest, readNativeClips, type Corpus } from "./corpus";
 import { measureAudio, measureClips, sampleEvenly, SCORE_NAMES, type Reading } from "./readings";
 import { createShareFigure } from "./statistics";
+import { transcodeAudio, type WavEncoding } from "./transcode";
 
 const SAMPLE_COUNT = 30;
 const MAX_CHANGE = 3;
-const FLOAT_BIT_DEPTHS = ["32f", "64"];
-
-/** `bitDepth` is in the wavefile package's notation. */
-type WavEncoding = { sampleRate: number; bitDepth: string; channelCount: number };
 
 /** These keep all that a 16 kHz, 16-bit recording holds. */
 const LOSSLESS_ENCODINGS: WavEncoding[] = [
@@ -31,7 +24,6 @@ const LOSSY_ENCODINGS: WavEncoding[] = [
 
 const entrySchema = z.object({
   file: z.string(),
-  container: z.string(),
   sampleRate: z.number().nullish(),
   frameCount: z.number().nullish(),
 });
@@ -51,26 +43,6 @@ export async function evaluateFormats(corpus: Corpus): Promise<Figure[]> {
     })),
     ...LOSSY_ENCODINGS.map((encoding) => evaluateEncoding(readings, encoding)),
   ];
-}
-
-/** Writes the file with the wavefile package, which is independent of the app's reader. */
-export function transcodeAudio(audio: PcmAudio, encoding: WavEncoding): Uint8Array {
-  const { sampleRate, bitDepth, channelCount } = encoding;
-  const fullScale = 2 ** (parseInt(bitDepth) - 1);
-  const zeroValue = bitDepth === "8" ? fullScale : 0;
-  const samples = Float64Array.from(resampleAudio(audio, sampleRate).samples).map((sample) =>
-    FLOAT_BIT_DEPTHS.includes(bitDepth)
-      ? sample
-      : zeroValue + clamp(Math.round(sample * fullScale), -fullScale, fullScale - 1),
-  );
-  const file = new WaveFile();
-  file.fromScratch(
-    channelCount,
-    sampleRate,
-    bitDepth,
-    createArray(channelCount, () => samples),
-  );
-  return file.toBuffer();
 }
 
 function isReadOrRefusedByName(bytes: Uint8Array, entry: z.infer<typeof entrySchema>): boolean {

@@ -1,5 +1,6 @@
 import { createAlignmentStates, type AlignmentState } from "./alignment-states";
 import { computeCepstralVectors } from "./cepstra";
+import { computeMedianPitchHz } from "./contour";
 import type { DetectedSpeech } from "./detect-speech";
 import {
   computeCostRow,
@@ -9,11 +10,12 @@ import {
   type StatePath,
 } from "./dtw";
 import type { FrameFeatures } from "./frame-features";
-import { getOuterRange, type FrameRange } from "./frames";
-import { computeColumnMeans, computeMean, computeMedian, createArray } from "./math";
+import { getOuterRange, selectFrames, type FrameRange } from "./frames";
+import { clamp, computeColumnMeans, computeMean, createArray } from "./math";
+import { BAND_COUNT, warpSpectra } from "./mel-spectrum";
+import { measureNoiseMask, type NoiseMask } from "./noise-mask";
 import { createObservations } from "./observations";
 import type { Reference } from "./reference";
-import { measureNoiseMask } from "./noise-mask";
 
 /** The search covers the detected speech and this many frames on each side. */
 const MARGIN_FRAMES = 40;
@@ -25,6 +27,9 @@ const BAND_RADIUS_STATES = 16;
 /** A learner may say any part this many times as fast as the reference. */
 const MAX_LOCAL_SPEED = 3;
 const GAP_ENTRY_COST = 1.5;
+/** Across men, women and children, formants rise with about the fourth root of the pitch. */
+const WARP_EXPONENT = 0.25;
+const MAX_WARP = 1.16;
 
 export type Alignment = {
   /** The reference frame that each learner frame matches; null between and around the words. */
@@ -42,29 +47,20 @@ type Template = { vectors: number[][]; wordRanges: FrameRange[]; maxAdvance: num
 export function alignRecording(
   features: FrameFeatures,
   speech: DetectedSpeech,
-  { vocalTracts, wordRanges }: Reference,
+  reference: Reference,
 ): Alignment {
   const { start, end } = getOuterRange(speech.speechRanges);
   const range = { start: Math.max(0, start - MARGIN_FRAMES), end: end + MARGIN_FRAMES };
   const mask = measureNoiseMask(features, speech);
   const observations = createObservations(features, speech, mask.learnerFloors, range);
   const blocks = averageObservations(observations);
-  // However short the recording, a path through all the words must exist.
-  const meanSpeed =
-    wordRanges.flatMap((word) => splitRange(word, BLOCK_FRAMES)).length / blocks.length;
-  const maxAdvance = Math.max(MAX_LOCAL_SPEED, Math.ceil(2 * meanSpeed));
+  const template = {
+    vectors: computeReferenceVectors(reference, computeMedianPitchHz(speech.pitchHz), mask),
+    wordRanges: reference.wordRanges,
+    maxAdvance: computeMaxAdvance(reference.wordRanges, blocks.length),
+  };
 
-  const pitchHz = computeMedian(speech.pitchHz.filter((value) => value > 0));
-  const { template, blockAlignment } = vocalTracts
-    .filter((tract) => pitchHz >= tract.minPitchHz && pitchHz < tract.maxPitchHz)
-    .map(({ spectra, meanPowers }) => {
-      const floors = meanPowers.map((power, band) => power * mask.relativeFloors[band]);
-      const vectors = computeCepstralVectors(spectra, floors, wordRanges);
-      const template = { vectors, wordRanges, maxAdvance };
-      return { template, blockAlignment: alignBlocks(blocks, template) };
-    })
-    .reduce((a, b) => (b.blockAlignment.path.cost < a.blockAlignment.path.cost ? b : a));
-
+  const blockAlignment = alignBlocks(blocks, template);
   const path = alignFrames(observations, template, blockAlignment);
   const referenceFrames = features.levelsDbfs.map((): number | null => null);
   path.forEach((state, index) => {
@@ -72,9 +68,29 @@ export function alignRecording(
   });
   return {
     referenceFrames,
-    wordRanges: findWordRanges(path, wordRanges.length, range.start),
+    wordRanges: findWordRanges(path, reference.wordRanges.length, range.start),
     blockAlignment,
   };
+}
+
+/** Gives the reference the learner's vocal tract length and the learner's noise. */
+function computeReferenceVectors(
+  reference: Reference,
+  pitchHz: number,
+  mask: NoiseMask,
+): number[][] {
+  const warp = clamp((pitchHz / reference.medianPitchHz) ** WARP_EXPONENT, 1 / MAX_WARP, MAX_WARP);
+  const spectra = warpSpectra(reference.spectra, warp);
+  const floors = computeColumnMeans(selectFrames(spectra, reference.wordRanges), BAND_COUNT).map(
+    (power, band) => power * mask.relativeFloors[band],
+  );
+  return computeCepstralVectors(spectra, floors, reference.wordRanges);
+}
+
+/** However short the recording, a path through all the words must exist. */
+function computeMaxAdvance(wordRanges: FrameRange[], learnerBlockCount: number): number {
+  const blockCount = wordRanges.flatMap((word) => splitRange(word, BLOCK_FRAMES)).length;
+  return Math.max(MAX_LOCAL_SPEED, Math.ceil((2 * blockCount) / learnerBlockCount));
 }
 
 function alignBlocks(blocks: Observation[], template: Template): BlockAlignment {

@@ -16,12 +16,15 @@ const SMOOTHING_KERNEL = createArray(2 * SMOOTHING_RADIUS + 1, (tap) =>
 /** Semitones from the speaker's centre. null is unvoiced. */
 export type Contour = (number | null)[];
 
+export function computeMedianPitchHz(pitchHz: ArrayLike<number>): number {
+  return computeMedian(new Float32Array(pitchHz).filter((value) => value > 0));
+}
+
 /** Centres a pitch track on its median and drops the outliers. */
 export function convertPitchToContour(pitchHz: ArrayLike<number>): Contour {
-  const values = Array.from(pitchHz);
-  const medianHz = computeMedian(values.filter((value) => value > 0));
-  return values.map((value) => {
-    const semitones = convertHzToSemitones(value / medianHz);
+  const medianHz = computeMedianPitchHz(pitchHz);
+  return createArray(pitchHz.length, (frame) => {
+    const semitones = convertHzToSemitones(pitchHz[frame] / medianHz);
     return semitones > MIN_SEMITONES && semitones < MAX_SEMITONES ? semitones : null;
   });
 }

@@ -2,7 +2,7 @@ import type { FrameFeatures } from "./frame-features";
 import { findRuns, mergeRanges, selectFrames, type FrameRange } from "./frames";
 import { averageLevels, measureLevelRange } from "./levels";
 import { convertPitchPathToHz, findPitchPath } from "./track-pitch";
-import { findVowels } from "./vowels";
+import { findStableRuns, selectVowels } from "./vowels";
 
 /** Consonants are the active frames within 200 ms of a vowel. */
 const CONSONANT_REACH_FRAMES = 20;
@@ -32,7 +32,8 @@ export function detectSpeech({ levelsDbfs, periodicity }: FrameFeatures): Detect
   const activeDbfs = Math.max(noiseDbfs + ACTIVE_NOISE_MARGIN_DB, peakDbfs - ACTIVE_RANGE_DB);
   const isActive = (frame: number): boolean => levelsDbfs[frame] > activeDbfs;
   const pitchPath = findPitchPath(periodicity);
-  const { ranges: vowelRanges, reducedRanges } = findVowels(pitchPath, levelsDbfs, noiseDbfs);
+  const stableRuns = findStableRuns(pitchPath, levelsDbfs);
+  const { ranges: vowelRanges, reducedRanges } = selectVowels(stableRuns, noiseDbfs);
   const isNearVowel = new Uint8Array(levelsDbfs.length);
   for (const { start, end } of [...vowelRanges, ...reducedRanges]) {
     isNearVowel.fill(1, Math.max(0, start - CONSONANT_REACH_FRAMES), end + CONSONANT_REACH_FRAMES);

@@ -31,6 +31,8 @@ export function findNotMeasuredCause(
   const minFrameCount = mode === "sentence" ? MIN_SENTENCE_FRAMES : 0;
   if (!hasVoice(speech, MIN_VOWEL_SHARES[mode]) || isWhisper(features, speech)) {
     if (speech.peakDbfs <= MIN_SPEECH_DBFS) return "too_quiet";
+    const soundLevels = features.levelsDbfs.filter((level) => level > MIN_SOUND_DBFS);
+    if (soundLevels.length < minFrameCount) return "too_short";
     if (speech.noiseDbfs > MIN_SPEECH_DBFS) return "too_noisy";
     return countFrames(speech.activeRanges) < minFrameCount ? "too_short" : "too_quiet";
   }

@@ -1,11 +1,11 @@
 import { detectSpeech, type DetectedSpeech } from "./detect-speech";
 import { createFeatureExtractor, type FrameFeatures } from "./frame-features";
-import { ANALYSIS_SAMPLE_RATE, convertRangeToSpan, getOuterRange } from "./frames";
+import { ANALYSIS_SAMPLE_RATE, convertRangeToSpan } from "./frames";
 import { findNotMeasuredCause, hasSound } from "./measurability";
 import { measureSentence } from "./measure-sentence";
 import { concatenateSamples, getDurationSeconds, type PcmAudio, type TimeSpan } from "./pcm";
 import type { Reference } from "./reference";
-import { measureSpeechProgress } from "./speech-progress";
+import { createSpeechProgressMeter } from "./speech-progress";
 import type { RecordingAnalysis, RecordingAnalyzer } from "./types";
 
 /** Eight times the app's own limit. The alignment's memory grows with the length. */
@@ -21,6 +21,7 @@ const STORED_MARGIN_SECONDS = 0.25;
 export function createRecordingAnalyzer(reference: Reference | null): RecordingAnalyzer {
   const extractor = createFeatureExtractor();
   const { features } = extractor;
+  const measureSpeechProgress = createSpeechProgressMeter(features);
   const chunks: Float32Array[] = [];
   let elapsedSeconds = 0;
 
@@ -39,7 +40,7 @@ export function createRecordingAnalyzer(reference: Reference | null): RecordingA
       return {
         durationSeconds,
         levelsDbfs: features.levelsDbfs.slice(previousFrameCount),
-        ...measureSpeechProgress(features),
+        ...measureSpeechProgress(),
       };
     },
 
@@ -63,21 +64,26 @@ function analyzeFeatures(
   reference: Reference | null,
 ): RecordingAnalysis {
   const speech = detectSpeech(features);
-  const common = { audio, storedSpan: findStoredSpan(audio, speech), pitchHz: speech.pitchHz };
+  // A recording that is not measured may be a whisper, so it keeps every sound.
+  const soundSpan = findStoredSpan(audio, speech.activeRanges.map(convertRangeToSpan));
+  const common = { audio, storedSpan: soundSpan, pitchHz: speech.pitchHz };
   if (!hasSound(features.levelsDbfs)) return { ...common, status: "no_sound" };
   const cause = findNotMeasuredCause(features, speech, reference ? "sentence" : "word");
   if (cause !== null) return { ...common, status: "not_measured", cause };
+
   const measurement = reference && measureSentence(features, speech, reference);
-  return { ...common, status: "measured", measurement };
+  const spans = [...speech.speechRanges.map(convertRangeToSpan), ...(measurement?.words ?? [])];
+  return { ...common, storedSpan: findStoredSpan(audio, spans), status: "measured", measurement };
 }
 
-function findStoredSpan(audio: PcmAudio, speech: DetectedSpeech): TimeSpan {
+/** Covers all of `spans` with a margin, or the whole recording if there are none. */
+function findStoredSpan(audio: PcmAudio, spans: TimeSpan[]): TimeSpan {
   const durationSeconds = getDurationSeconds(audio);
-  const ranges = speech.speechRanges.length > 0 ? speech.speechRanges : speech.activeRanges;
-  if (ranges.length === 0) return { startSeconds: 0, endSeconds: durationSeconds };
-  const span = convertRangeToSpan(getOuterRange(ranges));
+  if (spans.length === 0) return { startSeconds: 0, endSeconds: durationSeconds };
+  const startSeconds = Math.min(...spans.map((span) => span.startSeconds));
+  const endSeconds = Math.max(...spans.map((span) => span.endSeconds));
   return {
-    startSeconds: Math.max(0, span.startSeconds - STORED_MARGIN_SECONDS),
-    endSeconds: Math.min(durationSeconds, span.endSeconds + STORED_MARGIN_SECONDS),
+    startSeconds: Math.max(0, startSeconds - STORED_MARGIN_SECONDS),
+    endSeconds: Math.min(durationSeconds, endSeconds + STORED_MARGIN_SECONDS),
   };
 }

@@ -1,39 +1,23 @@
 import type { Sentence } from "@/src/lib/content/types";
 import { createAcceptedContours } from "./accepted-contours";
-import { convertPitchToContour, removeShortRuns } from "./contour";
+import { computeMedianPitchHz, convertPitchToContour, removeShortRuns } from "./contour";
 import { detectSpeech } from "./detect-speech";
 import { extractFeatures } from "./frame-features";
-import { convertSpanToRange, findRuns, selectFrames, type FrameRange } from "./frames";
-import { clamp, computeColumnMeans } from "./math";
-import { BAND_COUNT, warpSpectra } from "./mel-spectrum";
+import { convertSpanToRange, findRuns, type FrameRange } from "./frames";
+import { clamp } from "./math";
 import { getDurationSeconds, type PcmAudio } from "./pcm";
-import { runTimeSlicedLoop } from "./time-slicing";
-
-/**
- * The native voice is a woman's. These warps give it the formants of a man or a child, and each is
- * tried for learners whose median pitch lies in its range.
- */
-const VOCAL_TRACT_WARPS = [
-  { factor: 1, minPitchHz: 0, maxPitchHz: Infinity },
-  { factor: 0.88, minPitchHz: 0, maxPitchHz: 200 },
-  { factor: 1.12, minPitchHz: 200, maxPitchHz: Infinity },
-];
 
 /** This far below the speech level, and for longer than a stop closure, the voice is between words. */
 const SILENCE_DB = -30;
 const MIN_SILENCE_FRAMES = 9;
 
-type VocalTract = (typeof VOCAL_TRACT_WARPS)[number] & {
-  spectra: number[][];
-  /** The mean power of each mel band over the words. */
-  meanPowers: number[];
-};
-
 /** What the analysis needs of a sentence's native audio. */
 export type Reference = {
   sentence: Sentence;
   wordRanges: FrameRange[];
-  vocalTracts: VocalTract[];
+  /** The power in each mel band, for each frame. */
+  spectra: number[][];
+  medianPitchHz: number;
   /** The level of each frame, relative to the speech level. */
   levelsDb: number[];
   isVoiced: boolean[];
@@ -56,18 +40,12 @@ export async function prepareReference(sentence: Sentence, audio: PcmAudio): Pro
     );
   }
 
-  const wordRanges = trimSilences(labelledRanges, levelsDb);
-  const vocalTracts: VocalTract[] = [];
-  await runTimeSlicedLoop(VOCAL_TRACT_WARPS.length, (index) => {
-    const spectra = warpSpectra(features.spectra, VOCAL_TRACT_WARPS[index].factor);
-    const meanPowers = computeColumnMeans(selectFrames(spectra, wordRanges), BAND_COUNT);
-    vocalTracts.push({ ...VOCAL_TRACT_WARPS[index], spectra, meanPowers });
-  });
   const contour = removeShortRuns(convertPitchToContour(speech.pitchHz));
   return {
     sentence,
-    wordRanges,
-    vocalTracts,
+    wordRanges: trimSilences(labelledRanges, levelsDb),
+    spectra: features.spectra,
+    medianPitchHz: computeMedianPitchHz(speech.pitchHz),
     levelsDb,
     isVoiced: contour.map((semitones) => semitones !== null),
     contours: await createAcceptedContours(contour, sentence.referenceProsody),

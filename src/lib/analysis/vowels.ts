@@ -23,19 +23,29 @@ export type Vowels = {
   thresholdDbfs: number;
 };
 
-/** Finds the vowels of the speaker who is nearest to the microphone. */
-export function findVowels(pitchPath: PitchPath, levelsDbfs: number[], noiseDbfs: number): Vowels {
-  const continuesPitch = (frame: number): boolean => {
-    const current = pitchPath[frame];
-    if (frame === 0 || !current || current.strength < MIN_VOWEL_STRENGTH) return false;
-    const previous = pitchPath[frame - 1];
-    return !!previous && Math.abs(current.semitones - previous.semitones) <= MAX_STEP_SEMITONES;
+export type StableRun = FrameRange & { peakDbfs: number };
+
+/** Finds the runs of stable pitch from `firstFrame` on. They may be anyone's vowels. */
+export function findStableRuns(
+  pitchPath: PitchPath,
+  levelsDbfs: number[],
+  firstFrame = 0,
+): StableRun[] {
+  const isContinued = (offset: number): boolean => {
+    const current = pitchPath[firstFrame + offset];
+    const next = pitchPath[firstFrame + offset + 1];
+    if (!current || !next || next.strength < MIN_VOWEL_STRENGTH) return false;
+    return Math.abs(next.semitones - current.semitones) <= MAX_STEP_SEMITONES;
   };
-  const runs = findRuns(pitchPath.length, continuesPitch)
-    .map(({ start, end }) => ({ start: start - 1, end }))
-    .filter((run) => countFrames([run]) >= MIN_REDUCED_VOWEL_FRAMES && !isThump(run, levelsDbfs))
-    .map((run) => ({ ...run, peakDbfs: Math.max(...levelsDbfs.slice(run.start, run.end)) }));
-  const isFull = (run: FrameRange): boolean => countFrames([run]) >= MIN_VOWEL_FRAMES;
+  return findRuns(pitchPath.length - firstFrame - 1, isContinued)
+    .map(({ start, end }) => ({ start: firstFrame + start, end: firstFrame + end + 1 }))
+    .filter((run) => run.end - run.start >= MIN_REDUCED_VOWEL_FRAMES && !isThump(run, levelsDbfs))
+    .map(({ start, end }) => ({ start, end, peakDbfs: Math.max(...levelsDbfs.slice(start, end)) }));
+}
+
+/** Selects the vowels of the speaker who is nearest to the microphone. */
+export function selectVowels(runs: StableRun[], noiseDbfs: number): Vowels {
+  const isFull = (run: FrameRange): boolean => run.end - run.start >= MIN_VOWEL_FRAMES;
   const loudestDbfs = Math.max(...runs.filter(isFull).map((run) => run.peakDbfs));
   const thresholdDbfs = Math.max(noiseDbfs + VOWEL_NOISE_MARGIN_DB, loudestDbfs - VOWEL_RANGE_DB);
   const audible = runs.filter((run) => run.peakDbfs > thresholdDbfs);

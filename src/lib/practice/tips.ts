@@ -40,8 +40,10 @@ const RATE_RATIO_LIMIT = 1.2;
 const PITCH_RANGE_RATIO_LIMIT = 0.35;
 const INTONATION_SCORE_LIMIT = 70;
 
+/** Beyond the limit, each such factor of the rate adds 1 to the severity. */
+const RATE_RATIO_STEP = 1.08;
 /** A pause in the wrong position is always a fault, and a worse one the longer it is. */
-const EXTRA_PAUSE_SEVERITY_PER_SECOND = 2.5;
+const EXTRA_PAUSE_SEVERITY_PER_SECOND = 3.5;
 const MISSING_PAUSE_SEVERITY = 1.8;
 /** The final tone decides between a question and a statement. */
 const FINAL_TONE_SEVERITY = 2;
@@ -65,7 +67,8 @@ export function chooseTip(measurement: SentenceMeasurement, sentence: Sentence):
 }
 
 function measureRateFault({ rateRatio, words, pauses }: SentenceMeasurement): Fault {
-  const computeSeverity = (ratio: number): number => Math.log(ratio) / Math.log(RATE_RATIO_LIMIT);
+  const computeSeverity = (ratio: number): number =>
+    1 + Math.log(ratio / RATE_RATIO_LIMIT) / Math.log(RATE_RATIO_STEP);
   if (rateRatio >= 1) {
     return { code: "rate_too_fast", wordIndex: null, severity: computeSeverity(rateRatio) };
   }
@@ -83,13 +86,19 @@ function measurePitchRangeFault({ contours }: SentenceMeasurement): Fault {
   return { code: "pitch_range_too_narrow", wordIndex: null, severity };
 }
 
-function listPauseFaults({ pauses, missedPauseWordIndexes }: SentenceMeasurement): Fault[] {
+function listPauseFaults({
+  pauses,
+  missedPauseWordIndexes,
+  rateRatio,
+}: SentenceMeasurement): Fault[] {
+  // A pause stands out less in slow speech.
+  const severityPerSecond = EXTRA_PAUSE_SEVERITY_PER_SECOND * rateRatio;
   const extraFaults = pauses
     .filter((pause) => pause.isExtra)
     .map<Fault>((pause) => ({
       code: "extra_pause",
       wordIndex: pause.afterWordIndex,
-      severity: 1 + EXTRA_PAUSE_SEVERITY_PER_SECOND * (pause.endSeconds - pause.startSeconds),
+      severity: 1 + severityPerSecond * (pause.endSeconds - pause.startSeconds),
     }));
   const missingFaults = missedPauseWordIndexes.map<Fault>((wordIndex) => ({
     code: "missing_pause",
