@@ -4,7 +4,7 @@ import { i18n } from "@/src/lib/i18n";
 import { createServices } from "@/src/lib/services";
 import type { Utterance } from "@/src/lib/voice/synth";
 import { advanceTime, pressControl, renderApp, type TestApp } from "@/test/render-app";
-import { createTestDevice } from "@/test/test-device";
+import { createTestDevice, startTestServices } from "@/test/test-device";
 
 const SOUND_ROW_NAME = /^\/.+\/ as in /;
 
