@@ -3,9 +3,11 @@ import {
   RECORDING_DIRECTORY,
   VOICE_PROFILE_DIRECTORY,
 } from "@/src/lib/data/file-transactions";
+import { SPACE_RESERVE_PATH } from "@/src/lib/data/space-reserve";
 import type { Storage } from "@/src/lib/data/storage";
 import type { Database } from "@/src/lib/device/database";
 import type { FileEntry, FileStore } from "@/src/lib/device/file-store";
+import type { FakeFileStore } from "./fakes/fake-file-store";
 
 /** Expects no orphan file, no reference to a missing or truncated file, and exact usage. */
 export async function expectConsistentStorage(
@@ -26,6 +28,11 @@ export async function expectConsistentStorage(
 
   const { usedBytes } = await storage.recordings.getUsage();
   expect(usedBytes).toBe(countedFiles.reduce((total, file) => total + file.sizeBytes, 0));
+}
+
+/** Every file except the space reserve. */
+export function listStoredPaths(files: FakeFileStore): string[] {
+  return [...files.contents.keys()].filter((path) => path !== SPACE_RESERVE_PATH);
 }
 
 function formatEntries(entries: FileEntry[]): string[] {

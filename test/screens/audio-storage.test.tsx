@@ -55,9 +55,12 @@ test("a failed deletion says so and can be retried", async () => {
   const { device } = await renderWithHistory(URL, 1);
   await pressControl("Delete all recordings");
   jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-  jest.spyOn(device.database, "runScript").mockRejectedValueOnce(new Error("disk I/O error"));
+  const runScript = jest
+    .spyOn(device.database, "runScript")
+    .mockRejectedValue(new Error("I/O error"));
   await pressControl("Delete");
   expect(screen.getByText(/nothing was deleted/)).toBeVisible();
+  runScript.mockRestore();
   await pressControl("Retry");
   expect(await screen.findByText("0 MB of 100 MB used")).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { listStoredPaths } from "@/test/storage-invariants";
 import { createTestStorage } from "@/test/test-storage";
 
 async function createCache(dateKeysByKey: Record<string, string>) {
@@ -8,7 +9,7 @@ async function createCache(dateKeysByKey: Record<string, string>) {
     await storage.audioCache.saveEntry({ key, dateKey, wavBytes: Buffer.from(key) });
   }
   const listStoredTexts = () =>
-    [...files.contents.values()].map((bytes) => Buffer.from(bytes).toString());
+    listStoredPaths(files).map((path) => Buffer.from(files.contents.get(path)!).toString());
   return { cache: storage.audioCache, listener, listStoredTexts };
 }
 

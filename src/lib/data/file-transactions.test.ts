@@ -12,12 +12,18 @@ import { openStorage, type Storage } from "./storage";
 jest.mock("@/src/lib/logger");
 
 type Change = (storage: Storage) => Promise<unknown>;
+type ChangeCase = [name: string, evictableMegabytes: number, applyChange: Change];
 
 const DATE_KEY = "2027-01-08";
 const BYTES = new Uint8Array(2000);
 
-/** The name, the size in MB of the one evictable recording, and the change. */
-const CHANGES: [string, number, Change][] = [
+const DELETIONS: ChangeCase[] = [
+  ["a lower quota", 50, (storage) => storage.recordings.setQuota(50)],
+  ["deleting a day", 1, (storage) => storage.recordings.deleteDay(DATE_KEY)],
+  ["deleting all", 1, (storage) => storage.recordings.deleteAll()],
+];
+
+const CHANGES: ChangeCase[] = [
   ["a save", 1, (storage) => saveTestSession(storage)],
   ["a save without audio", 1, (storage) => saveTestSession(storage, { status: "no_sound" })],
   [
@@ -26,9 +32,7 @@ const CHANGES: [string, number, Change][] = [
     (storage) => saveTestSession(storage, { wavBytes: allocateMegabytes(1) }),
   ],
   ["a trial", 1, (storage) => saveTestTrial(storage, false)],
-  ["a lower quota", 50, (storage) => storage.recordings.setQuota(50)],
-  ["deleting a day", 1, (storage) => storage.recordings.deleteDay(DATE_KEY)],
-  ["deleting all", 1, (storage) => storage.recordings.deleteAll()],
+  ...DELETIONS,
   ["a new voice profile", 1, (storage) => storage.voiceProfile.saveProfile(BYTES.slice(1), [])],
   ["a replaced cache entry", 1, (storage) => saveCacheEntry(storage, BYTES.slice(1))],
 ];
@@ -116,4 +120,19 @@ test("a write that fills the disk is removed at once, and a later save succeeds"
 
   await storage.recordings.deleteAll();
   await expect(saveTestSession(storage)).resolves.toMatchObject({ bytes: 1000 });
+});
+
+test.each(DELETIONS)("%s succeeds when no byte is free", async (_name, megabytes, applyChange) => {
+  const { storage, database, files } = await createPracticedDay(megabytes);
+  const { runScript } = database;
+  database.runScript = async (sql) => {
+    if (sql === "COMMIT" && (await files.getFreeBytes()) === 0) throw new Error("SQLITE_FULL");
+    return runScript(sql);
+  };
+  files.setFreeBytes(0);
+
+  await applyChange(storage);
+
+  expect((await storage.recordings.getUsage()).usedBytes).toBeLessThan(1e6);
+  await expectConsistentStorage(storage, { database, files });
 });

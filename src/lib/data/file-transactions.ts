@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { logError } from "@/src/lib/logger";
 import type { SerializedDatabase, TransactionTask } from "./serialized-database";
+import { allocateSpaceReserve, retryWithSpaceReserve } from "./space-reserve";
 
 export const RECORDING_DIRECTORY = "recordings";
 export const VOICE_PROFILE_DIRECTORY = "voice";
@@ -18,7 +19,7 @@ export type NewFile = { path: string; bytes: Uint8Array };
 export interface FileTransactions {
   /** Writes `file`, then commits `insertRow`. When that returns null, the file is discarded. */
   addFile<Row>(file: NewFile, insertRow: TransactionTask<Row>): Promise<Row>;
-  /** Commits `removeReferences`, then deletes the files that lost their rows. */
+  /** Commits `removeReferences`, on a full disk too, then deletes the files that lost their rows. */
   releaseFiles(removeReferences: TransactionTask<void>): Promise<void>;
 }
 
@@ -49,6 +50,7 @@ export function createFileTransactions(
   return {
     addFile: ({ path, bytes }, insertRow) =>
       runChange(async () => {
+        await allocateSpaceReserve(files);
         await database.runStatement("INSERT INTO unreferenced_files VALUES (?)", [path]);
         await files.writeBytes(path, bytes);
         return database.runTransaction(async (transaction) => {
@@ -59,6 +61,9 @@ export function createFileTransactions(
           return row;
         });
       }),
-    releaseFiles: (removeReferences) => runChange(() => database.runTransaction(removeReferences)),
+    releaseFiles: (removeReferences) =>
+      runChange(() =>
+        retryWithSpaceReserve(files, () => database.runTransaction(removeReferences)),
+      ),
   };
 }

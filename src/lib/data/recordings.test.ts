@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createFakeDatabase } from "@/test/fakes/fake-database";
-import { expectConsistentStorage } from "@/test/storage-invariants";
+import { expectConsistentStorage, listStoredPaths } from "@/test/storage-invariants";
 import { createTestStorage, saveTestSession } from "@/test/test-storage";
 import type { Session } from "./records";
 import { openStorage, type Storage } from "./storage";
@@ -41,7 +41,7 @@ test("deleting a day keeps its scores, other days and native audio", async () =>
     bytes: 0,
   });
   const nativeEntry = await storage.audioCache.getEntry("native");
-  expect([...files.contents.keys()]).toEqual([nativeEntry!.path, second.recordingPath]);
+  expect(listStoredPaths(files)).toEqual([nativeEntry!.path, second.recordingPath]);
 });
 
 test("deleting a day that fed the voice profile leaves only other days as sources", async () => {
@@ -60,7 +60,7 @@ test("deleting another day keeps the voice profile", async () => {
 test("deleting all removes recordings, profile and cache", async () => {
   const { storage, ...device } = await createTwoDays();
   await storage.recordings.deleteAll();
-  expect(device.files.contents.size).toBe(0);
+  expect(listStoredPaths(device.files)).toEqual([]);
   await expectConsistentStorage(storage, device);
 });
 

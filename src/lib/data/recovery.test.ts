@@ -1,6 +1,6 @@
 import { createFakeDatabase } from "@/test/fakes/fake-database";
 import { createFaultInjector } from "@/test/fakes/fault-injector";
-import { expectConsistentStorage } from "@/test/storage-invariants";
+import { expectConsistentStorage, listStoredPaths } from "@/test/storage-invariants";
 import { createTestStorage, saveTestSession } from "@/test/test-storage";
 import { openStorage } from "./storage";
 
@@ -57,7 +57,7 @@ test("a recording that a power loss truncated is removed, and the others stay", 
 test("files that outlive their database are deleted", async () => {
   const device = await createPracticedDays();
   await openStorage({ ...device, database: createFakeDatabase() });
-  expect(device.files.contents.size).toBe(0);
+  expect(listStoredPaths(device.files)).toEqual([]);
 });
 
 test("files of other services are left alone", async () => {

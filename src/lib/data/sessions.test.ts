@@ -1,3 +1,4 @@
+import { listStoredPaths } from "@/test/storage-invariants";
 import {
   createMeasurement,
   createTestStorage,
@@ -40,7 +41,7 @@ test("a session without a day plan is refused and leaves no file", async () => {
   await expect(saveTestSession(storage, { dateKey: "1999-01-01" })).rejects.toThrow(
     "dateKey=1999-01-01",
   );
-  expect(files.contents.size).toBe(0);
+  expect(listStoredPaths(files)).toEqual([]);
 });
 
 test("trials are linked to the first sentence session that follows them", async () => {

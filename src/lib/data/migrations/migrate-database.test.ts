@@ -1,5 +1,6 @@
 import { createFakeDatabase } from "@/test/fakes/fake-database";
 import { createFaultInjector } from "@/test/fakes/fault-injector";
+import { listStoredPaths } from "@/test/storage-invariants";
 import { createTestStorage, saveTestSession } from "@/test/test-storage";
 import { serializeDatabase } from "../serialized-database";
 import { openStorage } from "../storage";
@@ -28,7 +29,7 @@ test("a newer release's database is refused and keeps its rows and files", async
 
   await expect(openStorage(device)).rejects.toThrow(NewerDatabaseError);
   expect(await device.database.queryRows("SELECT speed FROM sessions")).toEqual([{ speed: 81 }]);
-  expect(device.files.contents.size).toBe(1);
+  expect(listStoredPaths(device.files)).toHaveLength(1);
 });
 
 describe.each(["kill", "disk_full"] as const)("a %s at each step", (fault) => {
