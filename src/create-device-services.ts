@@ -21,7 +21,7 @@ import { createExpoSystemSettings } from "./lib/device/expo-system-settings";
 import { createNativeRuntime } from "./lib/device/native-inference-runtime";
 import type { DeviceServices } from "./lib/services";
 import { createKokoroSynth } from "./lib/voice/kokoro/kokoro-synth";
-import { getModelPath } from "./lib/voice/model-download-files";
+import { getModelPath } from "./lib/voice/download/model-files";
 
 /** The phone's adapters. The development build passes the addresses of its local servers. */
 export function createDeviceServices(serviceUrls = readBuiltServiceUrls()): DeviceServices {

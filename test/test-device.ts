@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { createFakeSynth } from "@/dev/fake-synth/fake-synth";
 import { createServices, type DeviceServices, type Services } from "@/src/lib/services";
-import { getModelPath } from "@/src/lib/voice/model-download-files";
+import { getModelPath } from "@/src/lib/voice/download/model-files";
 import { createFakeAppLifecycle } from "./fakes/fake-app-lifecycle";
 import { createFakeAudioOutput } from "./fakes/fake-audio-output";
 import { createFakeClock } from "./fakes/fake-clock";

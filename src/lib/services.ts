@@ -23,7 +23,7 @@ import { createRecognition, type Recognition } from "./practice/recognition";
 import { createStatistics, type Statistics } from "./statistics/statistics";
 import { openAudioLibrary, type AudioLibrary } from "./voice/audio-library";
 import { createGenerationQueue, type GenerationQueue } from "./voice/generation-queue";
-import { createModelDownload, type ModelDownload } from "./voice/model-download";
+import { createModelDownload, type ModelDownload } from "./voice/download/model-download";
 import { createOwnVoice, type OwnVoice } from "./voice/own-voice";
 import type { Synth } from "./voice/synth";
 
@@ -72,10 +72,8 @@ export async function createServices(device: DeviceServices): Promise<Services> 
 
   const dependencies = { ...device, ...core };
   const audioVersion = `${device.config.modelManifest.version}/${device.config.appVersion}`;
-  const [modelDownload, audioLibrary] = await Promise.all([
-    createModelDownload(dependencies),
-    openAudioLibrary({ ...dependencies, audioVersion }),
-  ]);
+  const modelDownload = await createModelDownload(dependencies);
+  const audioLibrary = await openAudioLibrary({ ...dependencies, modelDownload, audioVersion });
   const ownVoice = createOwnVoice({ ...dependencies, audioVersion });
   const recognition = createRecognition(dependencies);
 

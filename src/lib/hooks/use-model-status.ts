@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { BYTES_PER_MEGABYTE } from "@/src/lib/data/eviction";
-import type { ModelDownloadState } from "@/src/lib/voice/model-download-state";
-import { REQUIRED_FREE_BYTES } from "@/src/lib/voice/model-download-transfer";
+import type { ModelDownloadState } from "@/src/lib/voice/download/download-state";
+import { REQUIRED_FREE_BYTES } from "@/src/lib/voice/download/transfer-model";
 
 type ModelStatus = ModelDownloadState & {
   title: string;

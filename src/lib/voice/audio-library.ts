@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { encodeWav } from "@/src/lib/analysis/wav";
 import type { Storage } from "@/src/lib/data/storage";
 import type { Clock } from "@/src/lib/device/clock";
+import { InferenceError } from "@/src/lib/device/inference-runtime";
 import { logRejection } from "@/src/lib/logger";
 import type { Statistics } from "@/src/lib/statistics/statistics";
+import type { ModelDownload } from "./download/model-download";
 import type { GenerationQueue, JobPriority } from "./generation-queue";
 import type { Synth, Utterance } from "./synth";
 
@@ -25,6 +27,7 @@ type Dependencies = {
   synth: Synth;
   storage: Storage;
   generationQueue: GenerationQueue;
+  modelDownload: Pick<ModelDownload, "verifyModel">;
   statistics: Pick<Statistics, "trackFailure">;
   clock: Clock;
   /** Changes with the model and the content, so that an update never reuses older audio. */
@@ -68,13 +71,16 @@ export async function openAudioLibrary(dependencies: Dependencies): Promise<Audi
       );
     } catch (error) {
       statistics.trackFailure("synthesis_failed");
+      if (error instanceof InferenceError) dependencies.modelDownload.verifyModel();
       throw error;
     }
   }
 
   await reloadPaths();
   // "Delete all recordings" empties the cache.
-  storage.subscribe(() => logRejection("Reloading the audio cache failed", reloadPaths()));
+  storage.recordings.subscribeToDeletion(() =>
+    logRejection("Reloading the audio cache failed", reloadPaths()),
+  );
 
   return {
     peekClip,

@@ -61,6 +61,15 @@ test("a visible request joins the running job with the same key", async () => {
   expect(startedKeys).toEqual(["sentence"]);
 });
 
+test("the latest visible request runs before those of screens that the learner has left", async () => {
+  const { startedKeys, enqueueJob, flushPromises } = createHarness();
+  void enqueueJob("current screen", "today");
+  void enqueueJob("previous screen", "visible");
+  void enqueueJob("current screen", "visible");
+  await flushPromises();
+  expect(startedKeys).toEqual(["current screen"]);
+});
+
 test("a failed job rejects without stopping the queue", async () => {
   const { queue } = createHarness();
   const run = () => Promise.reject(new Error("no model"));

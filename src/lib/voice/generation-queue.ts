@@ -22,7 +22,7 @@ type QueuedJob = GenerationJob<unknown> & {
 };
 
 export function createGenerationQueue(): GenerationQueue {
-  /** In order of arrival. A job stays here while it runs. */
+  /** In order of arrival, or of the latest visible request. A job stays here while it runs. */
   const jobs = new Map<string, QueuedJob>();
   let running: { job: QueuedJob; controller: AbortController } | null = null;
   let worker: Promise<void> | null = null;
@@ -45,9 +45,7 @@ export function createGenerationQueue(): GenerationQueue {
 
   async function runAllJobs(): Promise<void> {
     while (jobs.size > 0) {
-      await runJob(
-        [...jobs.values()].reduce((best, job) => (isMoreUrgent(job, best) ? job : best)),
-      );
+      await runJob(selectNextJob([...jobs.values()]));
     }
     worker = null;
   }
@@ -55,6 +53,7 @@ export function createGenerationQueue(): GenerationQueue {
   function enqueueJob<Result>(request: GenerationJob<Result>): Promise<Result> {
     const job = jobs.get(request.key) ?? { ...request, listeners: [] };
     if (isMoreUrgent(request, job)) job.priority = request.priority;
+    if (request.priority === "visible") jobs.delete(job.key);
     jobs.set(job.key, job);
     if (job.priority === "visible" && running?.job.priority !== "visible") {
       running?.controller.abort();
@@ -72,6 +71,14 @@ export function createGenerationQueue(): GenerationQueue {
       while (worker !== null) await worker;
     },
   };
+}
+
+/** The latest visible job goes first, because the learner may have left the screens of the others. */
+function selectNextJob(jobs: QueuedJob[]): QueuedJob {
+  return (
+    jobs.findLast((job) => job.priority === "visible") ??
+    jobs.reduce((best, job) => (isMoreUrgent(job, best) ? job : best))
+  );
 }
 
 function isMoreUrgent(job: GenerationJob<unknown>, otherJob: GenerationJob<unknown>): boolean {

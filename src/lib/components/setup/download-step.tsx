@@ -14,7 +14,7 @@ import { Screen } from "@/src/lib/components/screen";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useModelStatus } from "@/src/lib/hooks/use-model-status";
 import { SPACING } from "@/src/lib/theme";
-import type { ModelDownloadState } from "@/src/lib/voice/model-download-state";
+import type { ModelDownloadState } from "@/src/lib/voice/download/download-state";
 
 const MASCOT_MOODS: Record<ModelDownloadState["status"], MascotMood> = {
   absent: "sleeping",

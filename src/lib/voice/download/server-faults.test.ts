@@ -20,8 +20,8 @@ import {
   type ModelDownload,
   type ModelDownloadDependencies,
 } from "./model-download";
-import { getModelPath, getPartialPath } from "./model-download-files";
-import { MAX_ATTEMPT_COUNT, STALL_TIMEOUT_MS } from "./model-download-transfer";
+import { getModelPath, getPartialPath } from "./model-files";
+import { MAX_ATTEMPT_COUNT, STALL_TIMEOUT_MS } from "./transfer-model";
 
 jest.mock("@/src/lib/logger");
 

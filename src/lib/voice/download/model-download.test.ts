@@ -6,8 +6,8 @@ import {
   type TestDownloadDependencies,
 } from "@/test/test-model-download";
 import { createModelDownload, type ModelDownload } from "./model-download";
-import { getModelPath, getPartialPath } from "./model-download-files";
-import { REQUIRED_FREE_BYTES, STALL_TIMEOUT_MS } from "./model-download-transfer";
+import { getModelPath, getPartialPath } from "./model-files";
+import { REQUIRED_FREE_BYTES, STALL_TIMEOUT_MS } from "./transfer-model";
 
 jest.mock("@/src/lib/logger");
 
@@ -194,6 +194,28 @@ describe("with a model on disk", () => {
     expect(store.getState()).toMatchObject({ status: "absent", isModelReady: false });
     expect(device.statistics.trackFailure).toHaveBeenCalledWith("model_missing");
     expect(await device.storage.modelAsset.getAsset()).toMatchObject({ state: "absent" });
+  });
+
+  test("verification deletes a file of the right size whose content is damaged", async () => {
+    await device.files.writeBytes(MODEL_PATH, new Uint8Array(FAKE_MODEL_BYTES.length));
+
+    download.verifyModel();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(download.store.getState()).toMatchObject({ failure: "corrupt", isModelReady: false });
+    expect(device.files.contents.size).toBe(0);
+  });
+
+  test("verification keeps an intact file, and hashes it once for several failures", async () => {
+    const computeSha256 = jest.spyOn(device.files, "computeSha256");
+    await jest.advanceTimersByTimeAsync(0);
+
+    download.verifyModel();
+    download.verifyModel();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(download.store.getState()).toMatchObject({ status: "ready", isModelReady: true });
+    expect(computeSha256).toHaveBeenCalledTimes(1);
   });
 
   test("a release with a new version deletes the old file and asks for the new one", async () => {

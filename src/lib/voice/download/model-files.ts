@@ -1,5 +1,5 @@
 import type { FileStore } from "@/src/lib/device/file-store";
-import type { ModelManifest } from "./model-manifest";
+import type { ModelManifest } from "@/src/lib/voice/model-manifest";
 
 const MODEL_DIRECTORY = "model";
 
@@ -16,6 +16,12 @@ export function getPartialPath(manifest: ModelManifest): string {
 /** The response in progress, which is not verified yet. */
 export function getChunkPath(manifest: ModelManifest): string {
   return `${getModelPath(manifest)}.chunk`;
+}
+
+export async function isModelIntact(files: FileStore, manifest: ModelManifest): Promise<boolean> {
+  const path = getModelPath(manifest);
+  if ((await files.getSizeBytes(path)) !== manifest.sizeBytes) return false;
+  return (await files.computeSha256(path)) === manifest.sha256;
 }
 
 /** Deletes earlier versions, an interrupted chunk and a model whose size is wrong. */

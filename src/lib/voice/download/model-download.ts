@@ -9,18 +9,18 @@ import type { KeepAwake } from "@/src/lib/device/keep-awake";
 import type { ConnectionType, Network } from "@/src/lib/device/network";
 import { logError, logRejection } from "@/src/lib/logger";
 import type { Statistics } from "@/src/lib/statistics/statistics";
-import { DownloadError } from "./model-download-error";
-import { createTimeLeftEstimator } from "./model-download-estimate";
-import { getModelPath, getPartialPath } from "./model-download-files";
+import { DownloadError } from "./download-error";
+import { createTimeLeftEstimator } from "./time-left";
+import { getModelPath, getPartialPath, isModelIntact } from "./model-files";
 import {
   createModelAsset,
   getIdleStatus,
   restoreDownloadState,
   type ModelDownloadState,
-} from "./model-download-state";
-import { transferModel } from "./model-download-transfer";
-import type { ModelManifest } from "./model-manifest";
-import type { Synth } from "./synth";
+} from "./download-state";
+import { transferModel } from "./transfer-model";
+import type { ModelManifest } from "@/src/lib/voice/model-manifest";
+import type { Synth } from "@/src/lib/voice/synth";
 
 export interface ModelDownload {
   store: StoreApi<ModelDownloadState>;
@@ -32,6 +32,8 @@ export interface ModelDownload {
   pauseDownload(): void;
   /** Discards the unfinished download. */
   cancelDownload(): void;
+  /** Hashes the model after it has failed to run. A damaged or missing one must be downloaded again. */
+  verifyModel(): void;
 }
 
 export type ModelDownloadDependencies = {
@@ -133,6 +135,15 @@ export async function createModelDownload(
     setStatus("failed", { failure });
   }
 
+  async function discardDamagedModel(): Promise<void> {
+    if (!store.getState().isModelReady || (await isModelIntact(files, manifest))) return;
+    await synth.releaseModel();
+    await files.deleteFile(getModelPath(manifest));
+    store.setState({ isModelReady: false });
+    if (store.getState().status === "downloading") return;
+    reportFailure(new DownloadError("corrupt", "the stored model no longer matches the manifest"));
+  }
+
   function resumeAfterConnectionLoss(): void {
     const { failure, needsCellularConsent } = store.getState();
     if (failure === "offline" || failure === "interrupted" || needsCellularConsent) startDownload();
@@ -167,6 +178,11 @@ export async function createModelDownload(
       setStatus(getIdleStatus({ ...store.getState(), receivedBytes: 0 }), { receivedBytes: 0 });
       const deletion = runExclusively(() => files.deleteFile(getPartialPath(manifest)));
       logRejection("Failed to delete the partial model", deletion);
+    },
+    verifyModel() {
+      // Queued clips fail together, and one hash of the file answers for all of them.
+      if (runExclusively.activeCount + runExclusively.pendingCount > 0) return;
+      logRejection("Verifying the model failed", runExclusively(discardDamagedModel));
     },
   };
 }
