@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import { yieldToUi } from "@/src/lib/analysis/time-slicing";
 import { encodeWav } from "@/src/lib/analysis/wav";
-import type { Catalog } from "@/src/lib/content/catalog";
 import type { Sentence } from "@/src/lib/content/types";
 import type { Storage } from "@/src/lib/data/storage";
-import type { Clock } from "@/src/lib/device/clock";
+import type { Clock, DateKey } from "@/src/lib/device/clock";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { logError, logRejection } from "@/src/lib/logger";
+import type { Statistics } from "@/src/lib/statistics/statistics";
 import { getRecordingIds, getSpeechSeconds } from "./conversion/voice-profile";
 import type { GenerationQueue, JobPriority } from "./generation-queue";
 import { createProfileManager } from "./profile-manager";
@@ -35,22 +36,24 @@ export interface OwnVoice {
 }
 
 type Dependencies = {
-  catalog: Catalog;
+  /** Changes with the model and the content. */
+  audioVersion: string;
   clock: Clock;
   files: FileStore;
   generationQueue: GenerationQueue;
+  statistics: Pick<Statistics, "trackFailure">;
   storage: Storage;
-  synth: Synth;
+  synth: Pick<Synth, "convertSentence">;
 };
 
 /** A deletion or reset starts a new revision, and requests of earlier ones are obsolete. */
 type RenditionRequest = { sentence: Sentence; cacheKey: string; revision: number };
 
 export function createOwnVoice(dependencies: Dependencies): OwnVoice {
-  const { catalog, clock, generationQueue, storage, synth } = dependencies;
+  const { audioVersion, clock, generationQueue, statistics, storage, synth } = dependencies;
   const profiles = createProfileManager(dependencies);
   const store = createStore<Renditions>(() => ({}));
-  const latestSentences = new Map<JobPriority, Sentence>();
+  let latestRequest: { sentence: Sentence; dateKey: DateKey } | null = null;
   let revision = 0;
 
   function setRendition(request: RenditionRequest, rendition: Rendition): void {
@@ -74,6 +77,7 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
       signal,
       onProgress: (progress) => setRendition(request, { status: "preparing", progress }),
     });
+    await yieldToUi();
     const entry = await storage.audioCache.saveRendition(
       { key: request.cacheKey, dateKey: clock.getDateKey(), wavBytes: encodeWav(audio) },
       { pairId: request.sentence.pairId, sourceSessionIds: getRecordingIds(profile) },
@@ -91,7 +95,7 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
         setRendition(request, { status: "preparing", progress: 0 });
       }
       path = await generationQueue.enqueueJob({
-        key: `${request.cacheKey}:${request.revision}`,
+        key: `${request.cacheKey}/${request.revision}`,
         priority,
         run: async (signal) =>
           (await findCachedPath(request)) ?? generateRendition(request, signal),
@@ -101,22 +105,30 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
   }
 
   function prepareRendition(sentence: Sentence, priority: JobPriority): void {
-    latestSentences.set(priority, sentence);
-    const cacheKey = `rendition:${catalog.modelVersion}:${sentence.id}`;
+    latestRequest = { sentence, dateKey: clock.getDateKey() };
+    const cacheKey = `${audioVersion}/rendition/${sentence.id}`;
     const request = { sentence, cacheKey, revision };
     resolveRendition(request, priority).then(
       (rendition) => setRendition(request, rendition),
       (error: unknown) => {
+        // Requests that shared one job report its failure once.
+        if (store.getState()[sentence.id]?.status === "failed") return;
         logError(`Voice conversion failed for sentence ${sentence.id}`, error);
+        statistics.trackFailure("conversion_failed");
         setRendition(request, { status: "failed" });
       },
     );
   }
 
+  function repeatLatestRequest(): void {
+    if (latestRequest?.dateKey === clock.getDateKey())
+      prepareRendition(latestRequest.sentence, "today");
+  }
+
   function invalidateRenditions(): void {
     revision++;
     store.setState({}, true);
-    latestSentences.forEach(prepareRendition);
+    repeatLatestRequest();
   }
 
   storage.recordings.subscribeToDeletion(() => {
@@ -136,7 +148,7 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
       const entries = Object.entries(store.getState());
       const validEntries = entries.filter(([, rendition]) => rendition?.status !== "no_profile");
       store.setState(Object.fromEntries(validEntries), true);
-      latestSentences.forEach(prepareRendition);
+      repeatLatestRequest();
     },
     async getProfileSeconds() {
       const profile = await profiles.loadProfile();

@@ -1,5 +1,15 @@
 import { computeMedian } from "@/src/lib/analysis/math";
+import { runTimeSlicedLoop } from "@/src/lib/analysis/time-slicing";
+import { fitGaussian } from "./gaussian-transport";
+import {
+  concatenateFrames,
+  decodeCepstrum,
+  FRAME_BYTES,
+  getFrameClass,
+  type FrameClass,
+} from "./profile-frames";
 import { analyzeProfileRecording, type ProfileInput } from "./profile-recording";
+import { computeTimbreFeatures } from "./timbre-features";
 import { getSpeechSeconds, type ProfileRecording, type VoiceProfile } from "./voice-profile";
 
 /** The profile takes recordings until it holds this much speech, and then only cleaner ones. */
@@ -37,8 +47,14 @@ export function selectRecordings(recordings: ProfileRecording[]): ProfileRecordi
 }
 
 export async function combineRecordings(recordings: ProfileRecording[]): Promise<VoiceProfile> {
-  return {
-    recordings,
-    medianPitchHz: computeMedian(recordings.map((entry) => entry.medianPitchHz)),
-  };
+  const frames = concatenateFrames(recordings);
+  const cepstra: Record<FrameClass, number[][]> = { silent: [], voiced: [], unvoiced: [] };
+  await runTimeSlicedLoop(frames.length / FRAME_BYTES, (frame) => {
+    cepstra[getFrameClass(frames, frame)].push(decodeCepstrum(frames, frame));
+  });
+  const medianPitchHz = computeMedian(recordings.map((recording) => recording.medianPitchHz));
+  const voicedGaussian = await fitGaussian(cepstra.voiced);
+  const unvoicedGaussian = await fitGaussian(cepstra.unvoiced);
+  const timbreFeatures = await computeTimbreFeatures(medianPitchHz, voicedGaussian);
+  return { recordings, medianPitchHz, voicedGaussian, unvoicedGaussian, timbreFeatures };
 }

@@ -1,10 +1,21 @@
-import { clamp, computeMean, computeMedian, convertDbToAmplitude } from "@/src/lib/analysis/math";
+import { computeMedian } from "@/src/lib/analysis/math";
 import type { PcmAudio, TimeSpan } from "@/src/lib/analysis/pcm";
-import { runTimeSlicedLoop } from "@/src/lib/analysis/time-slicing";
+import { runTimeSlicedLoop, yieldToUi } from "@/src/lib/analysis/time-slicing";
 import type { ConversionOptions } from "../synth";
-import { buildVoiceProfile } from "./build-voice-profile";
-import { BAND_COUNT, convertHzToBand, createSpectrumAnalyzer } from "./spectral-envelope";
+import { blendTimbres } from "./blend-timbres";
+import { createGainLimiter, fitEqualizer } from "./frame-gains";
+import { mapEnvelopes } from "./map-envelopes";
+import { createShortTimeTransform } from "./short-time-transform";
+import { analyzeSourceFrames, type SourceContext } from "./source-frames";
+import { createGainInterpolator } from "./spectral-envelope";
+import { subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
+
+/** The encoder marks unvoiced frames with an F0 near 0, and passes through low values around them. */
+const MIN_VOICED_HZ = 60;
+/** The shares of a conversion's time that have passed after the encoder and after the decoder. */
+const ENCODED_PROGRESS = 0.1;
+const DECODED_PROGRESS = 0.8;
 
 /** One token of the model's alphabet, timed in the audio that `decode` returns. */
 export type TimedPhoneme = TimeSpan & { symbol: string; isInPairWord: boolean };
@@ -20,44 +31,60 @@ export type ConversionSource = {
   decode(pitchHz: Float32Array, timbre: Float32Array): Promise<PcmAudio>;
 };
 
-/** Decodes `source` at the profile's pitch, and matches the profile's average spectrum. */
+/**
+ * Decodes `source` at the learner's pitch with the nearest timbre, and then filters it towards the
+ * learner's spectral envelope. Neither step changes the timing. The loudness is not normalized.
+ */
 export async function convertVoice(
   source: ConversionSource,
   profile: VoiceProfile,
   { signal, onProgress }: ConversionOptions = {},
 ): Promise<PcmAudio> {
-  const ratio = profile.medianPitchHz / computeMedian(source.pitchHz.filter((value) => value > 60));
-  const timbre = source.timbres[0].map((_, index) =>
-    computeMean(source.timbres.map((row) => row[index])),
+  onProgress?.(ENCODED_PROGRESS);
+  const { medianPitchHz } = profile;
+  const pitchHz = transposePitch(source.pitchHz, medianPitchHz);
+  const decoded = await source.decode(
+    pitchHz,
+    blendTimbres(source.timbres, profile.timbreFeatures),
   );
-  const audio = await source.decode(
-    source.pitchHz.map((value) => value * ratio),
-    timbre,
+  onProgress?.(DECODED_PROGRESS);
+  await yieldToUi();
+  const pairWordSpans = source.phonemes.filter((phoneme) => phoneme.isInPairWord);
+  const audio = await filterEnvelopes(
+    decoded,
+    { pitchHz, medianPitchHz, pairWordSpans },
+    profile,
+    signal,
   );
-  const decodedMean = computeMeanEnvelope(await buildVoiceProfile([{ id: "decoded", audio }]));
-  const gainsDb = computeMeanEnvelope(profile).map((level, band) => decodedMean[band] - level);
-  const { fft, taper, frameCount, getStartIndex, computeSpectrum } = createSpectrumAnalyzer(audio);
-  const samples = new Float32Array(audio.samples.length);
-  const output = fft.createComplexArray() as number[];
-  const filterFrame = (frameIndex: number): void => {
-    const spectrum = computeSpectrum(frameIndex);
-    for (let index = 0; index <= fft.size + 1; index++) {
-      const band = Math.round(convertHzToBand(((index >> 1) * audio.sampleRate) / fft.size));
-      spectrum[index] *= convertDbToAmplitude(gainsDb[clamp(band, 0, BAND_COUNT - 1)]);
-    }
-    fft.completeSpectrum(spectrum);
-    fft.inverseTransform(output, spectrum);
-    const startIndex = getStartIndex(frameIndex);
-    taper.forEach((gain, index) => (samples[startIndex + index] += gain * output[2 * index]));
-    onProgress?.((frameIndex + 1) / frameCount);
-  };
-  await runTimeSlicedLoop(frameCount, filterFrame, signal);
-  return { samples, sampleRate: audio.sampleRate };
+  onProgress?.(1);
+  return audio;
 }
 
-function computeMeanEnvelope({ recordings }: VoiceProfile): number[] {
-  const levels = recordings.flatMap((recording) => [...recording.frames]);
-  return Array.from({ length: BAND_COUNT }, (_, band) =>
-    computeMean(levels.filter((_, index) => index % BAND_COUNT === band)),
-  );
+/** Keeps every interval of the contour, because the intervals are what the learner is to copy. */
+function transposePitch(pitchHz: Float32Array, medianPitchHz: number): Float32Array {
+  const ratio = medianPitchHz / computeMedian(pitchHz.filter((value) => value > MIN_VOICED_HZ));
+  return pitchHz.map((value) => (value > MIN_VOICED_HZ ? value * ratio : 0));
+}
+
+async function filterEnvelopes(
+  audio: PcmAudio,
+  context: SourceContext,
+  profile: VoiceProfile,
+  signal?: AbortSignal,
+): Promise<PcmAudio> {
+  const transform = createShortTimeTransform(audio);
+  const frames = await analyzeSourceFrames(transform, context, signal);
+  const equalizer = fitEqualizer(frames, profile);
+  const cepstra = await mapEnvelopes({ frames, profile, equalizerDb: equalizer.gainsDb, signal });
+
+  const computeGainsDb = createGainLimiter(equalizer);
+  const interpolateGains = createGainInterpolator(transform.binCount, transform.binHz);
+  const samples = new Float32Array(audio.samples.length);
+  function filterFrame(index: number): void {
+    const { spectrum, cepstrum } = frames[index];
+    const gains = interpolateGains(computeGainsDb(subtractVectors(cepstra[index], cepstrum)));
+    transform.addFilteredFrame(samples, index, spectrum, gains);
+  }
+  await runTimeSlicedLoop(frames.length, filterFrame, signal);
+  return { samples, sampleRate: audio.sampleRate };
 }

@@ -1,15 +1,25 @@
-import { BAND_COUNT, FRAME_SECONDS } from "./spectral-envelope";
+import type { Gaussian } from "./gaussian-transport";
+import { FRAME_BYTES } from "./profile-frames";
+import { FRAME_SECONDS } from "./short-time-transform";
+import type { TimbreFeatures } from "./timbre-features";
 
 /** What one recording contributes to the profile. */
 export type ProfileRecording = {
   id: string;
   signalToNoiseDb: number;
   medianPitchHz: number;
-  /** `BAND_COUNT` quantized levels for each speech frame. */
-  frames: Uint8Array;
+  /** The spectral envelope of each speech frame, `FRAME_BYTES` each. It holds no waveform. */
+  frames: Int8Array;
 };
 
-export type VoiceProfile = { recordings: ProfileRecording[]; medianPitchHz: number };
+export type VoiceProfile = {
+  recordings: ProfileRecording[];
+  medianPitchHz: number;
+  /** The distributions of the cepstra of all recordings. */
+  voicedGaussian: Gaussian;
+  unvoicedGaussian: Gaussian;
+  timbreFeatures: TimbreFeatures;
+};
 
 /** "SJVP" in ASCII. */
 const FILE_SIGNATURE = 0x534a5650;
@@ -29,7 +39,7 @@ export function getRecordingIds({ recordings }: VoiceProfile): string[] {
 
 export function getSpeechSeconds(recordings: ProfileRecording[]): number {
   const byteCount = recordings.reduce((count, { frames }) => count + frames.length, 0);
-  return (byteCount / BAND_COUNT) * FRAME_SECONDS;
+  return (byteCount / FRAME_BYTES) * FRAME_SECONDS;
 }
 
 /** The file holds the header, UTF-16 JSON, each recording's frames, and padding to 32 bits. */
@@ -42,7 +52,7 @@ export function encodeVoiceProfile(profile: VoiceProfile): Uint8Array {
   const codeUnits = new Uint16Array(bytes.buffer, OFFSETS.json, json.length);
   for (let index = 0; index < json.length; index++) codeUnits[index] = json.charCodeAt(index);
   for (const { frames } of profile.recordings) {
-    bytes.set(frames, offset);
+    new Int8Array(bytes.buffer).set(frames, offset);
     offset += frames.length;
   }
   const header = new DataView(bytes.buffer);
@@ -80,7 +90,7 @@ export function decodeVoiceProfile(fileBytes: Uint8Array): VoiceProfile {
   let offset = OFFSETS.json + codeUnits.byteLength;
   const recordings = profile.recordings.map((entry) => {
     offset += entry.frames;
-    return { ...entry, frames: bytes.subarray(offset - entry.frames, offset) };
+    return { ...entry, frames: new Int8Array(bytes.buffer, offset - entry.frames, entry.frames) };
   });
   return { ...profile, recordings };
 }

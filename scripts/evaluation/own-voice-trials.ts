@@ -1,0 +1,126 @@
+import { cachedRuntime } from "@/scripts/lib/cached-runtime";
+import type { Judges } from "@/scripts/lib/judges";
+import { getPairReference } from "@/scripts/lib/references";
+import { normalizeLoudness } from "@/src/lib/analysis/loudness";
+import { computeColumnMeans, computeDotProduct } from "@/src/lib/analysis/math";
+import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import type { Sentence } from "@/src/lib/content/types";
+import { computeWordErrorRate } from "@/src/lib/practice/word-error-rate";
+import { buildVoiceProfile } from "@/src/lib/voice/conversion/build-voice-profile";
+import { createKokoroSynth } from "@/src/lib/voice/kokoro/kokoro-synth";
+import type { Clip } from "./corpus";
+import { computeCorrelation } from "./statistics";
+
+const MAX_PROFILE_RECORDING_COUNT = 3;
+const SENTENCES_PER_SPEAKER = 3;
+/** The speakers take turns through the course's first sentences, which differ in their contrast. */
+const SENTENCE_COUNT = 14;
+/** Required by the acoustic judge, whose formants are not used here. */
+const MAX_FORMANT_HZ = 5500;
+
+type Intelligibility = {
+  wordErrorRate: number;
+  /** Whether wav2vec2 prefers the sentence to each variant with one pair word exchanged. */
+  isPairDistinct: boolean;
+};
+
+/** The verdicts on one sentence in one speaker's voice. */
+export type Trial = {
+  isSpeakerIdentified: boolean;
+  speakerCosine: number;
+  pitchCorrelation: number;
+  native: Intelligibility;
+  rendition: Intelligibility;
+};
+
+/** `speakers` holds each speaker's clips. The judge hears only those that fed no profile. */
+export async function runTrials(judges: Judges, speakers: Clip[][]): Promise<Trial[]> {
+  const synth = createKokoroSynth(cachedRuntime);
+  const splits = speakers.map(splitClips);
+  const enrolments: number[][] = [];
+  for (const { judgeClips } of splits) enrolments.push(await enrolSpeaker(judges, judgeClips));
+
+  const trials: Trial[] = [];
+  for (const [speakerIndex, { profileClips }] of splits.entries()) {
+    const profile = await buildVoiceProfile(
+      profileClips.map(({ file, audio }) => ({ id: file, audio })),
+    );
+    for (let index = 0; index < SENTENCES_PER_SPEAKER; index++) {
+      const native = await getPairReference((trials.length % SENTENCE_COUNT) + 1);
+      const rendition = await synth.convertSentence(native.sentence, profile);
+      const embedding = await judges.embedSpeaker(rendition);
+      const cosines = enrolments.map((enrolment) => computeDotProduct(enrolment, embedding, 0));
+      trials.push({
+        isSpeakerIdentified: cosines[speakerIndex] === Math.max(...cosines),
+        speakerCosine: cosines[speakerIndex],
+        pitchCorrelation: await correlatePitch(judges, native.audio, rendition),
+        native: await judgeIntelligibility(judges, native.sentence, native.audio),
+        rendition: await judgeIntelligibility(judges, native.sentence, rendition),
+      });
+    }
+  }
+  return trials;
+}
+
+function splitClips(clips: Clip[]): { profileClips: Clip[]; judgeClips: Clip[] } {
+  const profileCount = Math.min(MAX_PROFILE_RECORDING_COUNT, clips.length - 1);
+  return { profileClips: clips.slice(0, profileCount), judgeClips: clips.slice(profileCount) };
+}
+
+/** Returns the mean embedding of `clips`, scaled to unit length. */
+async function enrolSpeaker(judges: Judges, clips: Clip[]): Promise<number[]> {
+  const embeddings: number[][] = [];
+  for (const { audio } of clips)
+    embeddings.push(await judges.embedSpeaker(normalizeLoudness(audio)));
+  const mean = computeColumnMeans(embeddings, embeddings[0].length);
+  const length = Math.hypot(...mean);
+  return mean.map((value) => value / length);
+}
+
+/** Pearson's r of Praat's log F0, over the frames that are voiced in both clips. */
+async function correlatePitch(
+  judges: Judges,
+  native: PcmAudio,
+  rendition: PcmAudio,
+): Promise<number> {
+  const nativeHz = (await judges.measureAcoustics(native, MAX_FORMANT_HZ)).pitchHz;
+  const renditionHz = (await judges.measureAcoustics(rendition, MAX_FORMANT_HZ)).pitchHz;
+  const selectVoiced = (pitchHz: number[]): number[] =>
+    pitchHz.filter((_, frame) => nativeHz[frame] > 0 && renditionHz[frame] > 0).map(Math.log);
+  return computeCorrelation(selectVoiced(nativeHz), selectVoiced(renditionHz));
+}
+
+async function judgeIntelligibility(
+  judges: Judges,
+  sentence: Sentence,
+  audio: PcmAudio,
+): Promise<Intelligibility> {
+  const transcript = await judges.transcribeAudio("wav2vec2", audio);
+  const [score, ...variantScores] = await judges.scoreCandidates(
+    "wav2vec2",
+    audio,
+    listCandidates(sentence),
+  );
+  return {
+    wordErrorRate: computeWordErrorRate(sentence.text, transcript),
+    isPairDistinct: score > Math.max(...variantScores),
+  };
+}
+
+/** The sentence, then one variant for each pair word, in which the pair's other word replaces it. */
+function listCandidates({ words }: Sentence): string[] {
+  const texts = words.map(({ text }) =>
+    text
+      .toLowerCase()
+      .replace(/[^a-z']+/g, " ")
+      .trim(),
+  );
+  const pairIndexes = words.flatMap(({ isPairWord }, index) => (isPairWord ? [index] : []));
+  const pairTexts = [...new Set(pairIndexes.map((index) => texts[index]))];
+  const variants = pairIndexes.map((pairIndex) =>
+    texts.map((text, index) =>
+      index === pairIndex ? pairTexts[1 - pairTexts.indexOf(text)] : text,
+    ),
+  );
+  return [texts, ...variants].map((candidate) => candidate.join(" "));
+}
