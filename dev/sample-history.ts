@@ -4,9 +4,9 @@ import type { Catalog } from "@/src/lib/content/catalog";
 import { addDaysToDateKey } from "@/src/lib/data/date-keys";
 import { openStorage, type Storage, type StorageDependencies } from "@/src/lib/data/storage";
 import type { Clock } from "@/src/lib/device/clock";
-import type { CalendarMark } from "@/src/lib/practice/calendar-month";
-import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening-trials";
-import { finishListeningReview } from "@/src/lib/practice/review-schedule";
+import type { CalendarMark } from "@/src/lib/practice/history/calendar-month";
+import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening/listening-trials";
+import { finishListeningReview } from "@/src/lib/practice/listening/review-schedule";
 
 /** Three readings of the sentence and one of each word. */
 export const SESSIONS_PER_DAY = 5;

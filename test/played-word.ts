@@ -1,6 +1,6 @@
 import { waitFor } from "expo-router/testing-library";
 import type { Pair, PairSide } from "@/src/lib/content/types";
-import { listWordUtterances } from "@/src/lib/practice/listening-trials";
+import { listWordUtterances } from "@/src/lib/practice/listening/listening-trials";
 import type { TestApp } from "./render-app";
 
 /** Waits until a word of `pair` is playing, and tells which. */

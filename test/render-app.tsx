@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { ServicesProvider } from "@/src/lib/contexts/services-context";
-import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening-trials";
+import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening/listening-trials";
 import type { Services } from "@/src/lib/services";
 import { createTestDevice, startTestServices, type TestDevice } from "./test-device";
 

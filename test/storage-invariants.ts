@@ -2,8 +2,8 @@ import {
   AUDIO_CACHE_DIRECTORY,
   RECORDING_DIRECTORY,
   VOICE_PROFILE_DIRECTORY,
-} from "@/src/lib/data/file-transactions";
-import { SPACE_RESERVE_PATH } from "@/src/lib/data/space-reserve";
+} from "@/src/lib/data/audio/file-transactions";
+import { SPACE_RESERVE_PATH } from "@/src/lib/data/audio/space-reserve";
 import type { Storage } from "@/src/lib/data/storage";
 import type { Database } from "@/src/lib/device/database";
 import type { FileEntry, FileStore } from "@/src/lib/device/file-store";

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Scores, SentenceMatch } from "@/src/lib/analysis/types";
-import { BYTES_PER_MEGABYTE } from "@/src/lib/data/eviction";
+import { encodeWav } from "@/src/lib/analysis/wav";
+import { BYTES_PER_MEGABYTE } from "@/src/lib/data/audio/eviction";
 import type { Session } from "@/src/lib/data/records";
 import type { PairLookup } from "@/src/lib/data/repository-context";
 import type { NewSession } from "@/src/lib/data/sessions";
@@ -10,6 +11,9 @@ import { createFakeDatabase, type FakeDatabase } from "./fakes/fake-database";
 import { createFakeFileStore, type FakeFileStore } from "./fakes/fake-file-store";
 
 const PAIR_COUNT = 189;
+
+/** 1,000 bytes, the header included. */
+const SILENT_WAV_BYTES = encodeWav({ samples: new Float32Array(478), sampleRate: 16_000 });
 
 /** A course whose pair ids equal their order. */
 const NUMBERED_PAIRS: PairLookup = {
@@ -51,7 +55,7 @@ export async function saveTestSession(
     status: "measured",
     measurement: createMeasurement(),
     tipCode: null,
-    wavBytes: new Uint8Array(1000),
+    wavBytes: SILENT_WAV_BYTES,
     ...overrides,
   });
 }

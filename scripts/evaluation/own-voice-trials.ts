@@ -5,7 +5,7 @@ import { normalizeLoudness } from "@/src/lib/analysis/loudness";
 import { computeColumnMeans, computeDotProduct } from "@/src/lib/analysis/math";
 import type { PcmAudio } from "@/src/lib/analysis/pcm";
 import type { Sentence } from "@/src/lib/content/types";
-import { computeWordErrorRate } from "@/src/lib/practice/word-error-rate";
+import { computeWordErrorRate } from "@/src/lib/practice/recognition/word-error-rate";
 import { buildVoiceProfile } from "@/src/lib/voice/conversion/build-voice-profile";
 import { createKokoroSynth } from "@/src/lib/voice/kokoro/kokoro-synth";
 import type { Clip } from "./corpus";

@@ -4,7 +4,7 @@ import en from "@/locales/en.json";
 import ko from "@/locales/ko.json";
 import { getDurationSeconds } from "@/src/lib/analysis/pcm";
 import { decodeWav } from "@/src/lib/analysis/wav";
-import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening-trials";
+import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening/listening-trials";
 import { STARTUP_TIMEOUT_MS } from "./development-app";
 
 /** Covers generating a sentence on a busy machine. */

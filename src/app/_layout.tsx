@@ -3,11 +3,11 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppearanceProvider, useTheme } from "@/src/lib/contexts/theme-context";
-import { useReminderSchedule } from "@/src/lib/hooks/use-reminder-schedule";
+import { useReminderSchedule } from "@/src/lib/hooks/settings/use-reminder-schedule";
 import { useScreenTracking } from "@/src/lib/hooks/use-screen-tracking";
 import { useStackOptions } from "@/src/lib/hooks/use-stack-options";
 
-export { RouteErrorBoundary as ErrorBoundary } from "@/src/lib/components/route-error-boundary";
+export { RouteErrorBoundary as ErrorBoundary } from "@/src/lib/components/failure/route-error-boundary";
 
 export default function RootLayout(): ReactNode {
   useScreenTracking();

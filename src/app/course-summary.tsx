@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
-import { Celebration } from "@/src/lib/components/done/celebration";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { PracticeTotalRows, SummaryRow } from "@/src/lib/components/done/summary-rows";
 import { StackHeader } from "@/src/lib/components/headers";
 import { RecordingComparison } from "@/src/lib/components/history/recording-comparison";
-import { ScoreBars } from "@/src/lib/components/history/score-bars";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 import { SectionTitle } from "@/src/lib/components/list-section";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
@@ -21,7 +21,7 @@ export default function CourseSummaryRoute(): ReactNode {
       <QueryView query={query}>
         {({ recordings, thenScores, nowScores, ...totals }) => (
           <>
-            <Celebration
+            <MascotMessage
               mood="cheering"
               title={t("course.heading", { count: totals.completedDayCount })}
               message={t("course.message")}

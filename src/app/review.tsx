@@ -1,14 +1,14 @@
-import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/src/lib/components/button";
-import { EmptyState } from "@/src/lib/components/empty-state";
-import { navigateBack, StackHeader } from "@/src/lib/components/headers";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
+import { StackHeader } from "@/src/lib/components/headers";
+import { navigateBack, RedirectBack } from "@/src/lib/components/navigation";
 import { ListeningQuiz } from "@/src/lib/components/listening/listening-quiz";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
-import { useListeningReview } from "@/src/lib/hooks/use-listening-review";
-import { useModelReady } from "@/src/lib/hooks/use-model-ready";
+import { useListeningReview } from "@/src/lib/hooks/practice/use-listening-review";
+import { useModelReady } from "@/src/lib/hooks/audio/use-model-ready";
 
 export default function ReviewRoute(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function ReviewRoute(): ReactNode {
   const isModelReady = useModelReady();
   const header = <StackHeader title={t("listening.review.title")} />;
   const trials = trialsQuery.data ?? [];
-  if (!isModelReady) return <Redirect href="/" />;
+  if (!isModelReady) return <RedirectBack href="/" />;
 
   if (completion.isIdle && trials.length > 0) {
     return (
@@ -35,7 +35,7 @@ export default function ReviewRoute(): ReactNode {
       <Screen header={header}>
         <QueryView query={trialsQuery}>
           {() => (
-            <EmptyState
+            <MascotMessage
               mood="sleeping"
               title={t("listening.review.emptyTitle")}
               message={t("listening.review.emptyMessage")}
@@ -54,7 +54,7 @@ export default function ReviewRoute(): ReactNode {
   );
   return (
     <Screen header={header} footer={footer}>
-      <EmptyState
+      <MascotMessage
         mood={completion.isError ? "puzzled" : "cheering"}
         title={t("listening.review.finishedTitle", { correctCount, trialCount: trials.length })}
         message={t(completion.isError ? "common.saveFailed" : "listening.review.finishedMessage")}

@@ -1,4 +1,4 @@
-import { usePreferences } from "./hooks/use-preferences";
+import { usePreferences } from "./hooks/settings/use-preferences";
 import { createServices, type DeviceServices, type Services } from "./services";
 
 /**

@@ -1,8 +1,8 @@
 import type { AudioOutput, Player, PlayerOutcome } from "@/src/lib/device/audio-output";
 
-export type PlayedSound = { uri: string; startSeconds: number; rate: number };
+type PlayedSound = { uri: string; startSeconds: number; rate: number };
 
-export type FakeAudioOutput = AudioOutput & {
+type FakeAudioOutput = AudioOutput & {
   /** Every sound that has started, in order. */
   playedSounds: PlayedSound[];
   /** While true, `play` rejects. */

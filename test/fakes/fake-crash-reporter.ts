@@ -1,6 +1,6 @@
 import type { CrashReporter } from "@/src/lib/device/crash-reporter";
 
-export interface FakeCrashReporter extends CrashReporter {
+interface FakeCrashReporter extends CrashReporter {
   isEnabled: boolean;
   readonly reportedErrors: unknown[];
 }

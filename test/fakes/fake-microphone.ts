@@ -3,7 +3,7 @@ import type { Microphone, MicrophoneBuffer } from "@/src/lib/device/microphone";
 
 const BUFFER_SECONDS = 0.1;
 
-export type FakeMicrophone = Microphone & {
+type FakeMicrophone = Microphone & {
   isPermissionGranted: boolean;
   /** While true, `openStream` rejects, as when another app holds the microphone. */
   isFailing: boolean;

@@ -1,6 +1,6 @@
 import type { LocalNotification, Notifications } from "@/src/lib/device/notifications";
 
-export interface FakeNotifications extends Notifications {
+interface FakeNotifications extends Notifications {
   isPermissionGranted: boolean;
   schedule: LocalNotification[];
 }

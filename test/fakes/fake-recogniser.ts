@@ -1,6 +1,6 @@
 import type { Recogniser, RecogniserSupport } from "@/src/lib/device/recogniser";
 
-export interface FakeRecogniser extends Recogniser {
+interface FakeRecogniser extends Recogniser {
   support: RecogniserSupport;
   /** The text of every recording. Null fails each transcription. */
   transcript: string | null;

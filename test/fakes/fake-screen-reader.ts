@@ -1,6 +1,6 @@
 import type { ScreenReader } from "@/src/lib/device/screen-reader";
 
-export type FakeScreenReader = ScreenReader & { messages: string[] };
+type FakeScreenReader = ScreenReader & { messages: string[] };
 
 export function createFakeScreenReader(): FakeScreenReader {
   const messages: string[] = [];

@@ -42,11 +42,11 @@ test("cancelling a lower quota restores the picker and deletes nothing", async (
 
 test("deleting a day removes only that day", async () => {
   await renderWithHistory(URL, 2);
-  await pressControl("Delete recordings of Jan 6");
+  await pressControl("Delete recordings from Jan 6");
   expect(screen.getByText(/5 recordings \(5 MB\) will be deleted/)).toBeVisible();
   await pressControl("Delete");
   expect(await screen.findByText("5 MB of 100 MB used")).toBeVisible();
-  expect(screen.getByRole("button", { name: /^Delete recordings of/ })).toHaveAccessibleName(
+  expect(screen.getByRole("button", { name: /^Delete recordings from/ })).toHaveAccessibleName(
     /Jan 7/,
   );
 });

@@ -25,7 +25,7 @@ test("a day's row has its pair, session count and best values", async () => {
     "2027-01-07",
   ))!.bestScores!;
   const pair = formatPair(services.catalog.getPairForDay(2));
-  const name = `${pair}, Day 2, Jan 7, 5 sessions, Intonation ${intonation}, Rate ${rate}, Phrasing ${phrasing}`;
+  const name = `${pair}, Day 2, Jan 7, 5 attempts, Intonation ${intonation}, Rate ${rate}, Phrasing ${phrasing}`;
   expect(await screen.findByRole("button", { name })).toBeVisible();
 });
 
@@ -93,7 +93,7 @@ test("the day review generates native audio only when asked", async () => {
 test("practising a day again adds to that day and leaves today open", async () => {
   const app = await renderWithHistory("/day/2027-01-07", 1);
   const { storage, catalog } = app.services;
-  await pressControl("Practise again");
+  await pressControl("Practice again");
   await answerAllTrials(catalog.getPairForDay(1).wordA);
   await recordSpeech(app);
   await waitForPathname(app, "/practice/2027-01-07/result");
@@ -109,7 +109,7 @@ test("on a restored phone the day review keeps its scores and waits for the mode
   await renderApp({ url: "/day/2027-01-08", device, services: await createServices(device) });
   expect(await screen.findByText("Best scores")).toBeVisible();
   expect(screen.queryByRole("button", { name: /^Play/ })).toBeNull();
-  expect(screen.getByRole("button", { name: "Practise again" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Practice again" })).toBeDisabled();
 });
 
 test("a link to an unknown day leads to History", async () => {

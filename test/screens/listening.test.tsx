@@ -74,7 +74,7 @@ describe("listening review", () => {
       await pressControl(getWordText(pair, await getPlayedSide(app, pair)));
       await pressControl("Next");
     }
-    await screen.findByText("5 of 5 right");
+    await screen.findByText("5 of 5 correct");
     await pressControl("Back to Today");
     expect(await screen.findByText("1-day streak")).toBeVisible();
     expect(app.device.microphone.startCount).toBe(0);

@@ -1,7 +1,8 @@
+import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { BUNDLED_PACK } from "@/src/lib/content/bundled-pack";
 import type { RecogniserSupport } from "@/src/lib/device/recogniser";
-import { renderResult } from "@/test/record-speech";
+import { recordSpeech, renderResult } from "@/test/record-speech";
 import { pressControl, renderApp } from "@/test/render-app";
 import { createTestDevice } from "@/test/test-device";
 
@@ -28,6 +29,21 @@ test.each([
   expect(device.recogniser.uploadedUris).toHaveLength(expectedUploadCount);
 });
 
+test("the server sheet does not ask about an earlier attempt on a later one's Result", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await renderResult({
+    device: createDeviceWithSupport({ offlineModel: "unavailable" }),
+  });
+  await screen.findByText(/is uploaded to Apple/);
+  await act(() => router.back());
+
+  app.device.files.setFreeBytes(0);
+  await recordSpeech(app);
+
+  await screen.findByText(/Couldn't save/);
+  expect(screen.queryByText(/is uploaded to Apple/)).toBeNull();
+});
+
 test("the status row opens system settings and refreshes on return", async () => {
   const device = createDeviceWithSupport({ permission: "denied" });
   device.systemSettings.openSettings = () => device.appLifecycle.setState("background");
@@ -37,7 +53,7 @@ test("the status row opens system settings and refreshes on return", async () =>
   device.recogniser.support.permission = "granted";
   await act(() => device.appLifecycle.setState("active"));
 
-  expect(await screen.findByText("Working, on this device")).toBeOnTheScreen();
+  expect(await screen.findByText("Runs on this phone.")).toBeOnTheScreen();
 });
 
 test("Settings offers offline English until it is installed", async () => {
@@ -46,7 +62,7 @@ test("Settings offers offline English until it is installed", async () => {
 
   await pressControl(/Download offline English/);
 
-  expect(screen.getByText("Working, on this device")).toBeOnTheScreen();
+  expect(screen.getByText("Runs on this phone.")).toBeOnTheScreen();
   expect(screen.queryByText("Download offline English")).toBeNull();
 });
 

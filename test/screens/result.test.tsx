@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { act, screen, waitFor } from "expo-router/testing-library";
 import { measureSpeechLevelDbfs } from "@/src/lib/analysis/loudness";
 import { getDurationSeconds, sliceAudio } from "@/src/lib/analysis/pcm";
@@ -24,6 +25,7 @@ import {
   waitForPathname,
   type TestApp,
 } from "@/test/render-app";
+import { renderWithHistory } from "@/test/render-history";
 import { createTestDevice } from "@/test/test-device";
 
 const { words, referenceProsody } = FIRST_SENTENCE;
@@ -168,6 +170,50 @@ test("shows the scores when the save fails, and saves on request", async () => {
   await pressControl("Save again");
   expect(screen.queryByText(/Couldn't save/)).toBeNull();
   expect(await app.services.storage.sessions.listSessions("2027-01-08")).toHaveLength(1);
+});
+
+test("an unsaved attempt can be saved after deleting other audio", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await renderWithHistory(SENTENCE_URL, 1);
+  await screen.findByRole("button", { name: "Record", disabled: false });
+  app.device.files.setFreeBytes(0);
+  await recordSpeech(app);
+
+  await pressControl("Manage My Audio");
+  await pressControl("Delete all recordings");
+  await pressControl("Delete");
+  await pressControl("Back");
+  await pressControl("Save again");
+
+  expect(await app.services.storage.sessions.listSessions("2027-01-08")).toHaveLength(1);
+});
+
+test("stays open when another day's audio is deleted", async () => {
+  const app = await renderResult();
+
+  await act(() => app.services.storage.recordings.deleteDay("2027-01-07"));
+  await pressControl("My recording");
+
+  expect(getPlayingPath(app)).toMatch(/^recordings\//);
+});
+
+test("returns to the same Sentence Practice when its own recording is deleted", async () => {
+  const app = await renderResult();
+
+  await act(() => app.services.storage.recordings.deleteAll());
+  await waitForPathname(app, SENTENCE_URL);
+
+  expect(router.canGoBack()).toBe(false);
+});
+
+test("plays the native audio with a notice when the reading yields no voice profile", async () => {
+  const app = await renderApp({ url: SENTENCE_URL });
+  jest.spyOn(app.services.storage.voiceProfile, "saveProfile").mockResolvedValue(null);
+
+  await recordSpeech(app);
+
+  expect(await screen.findByText(/Couldn't make it in your voice/)).toBeVisible();
+  expect(getPlayingPath(app)).toBe(getNativePath(app));
 });
 
 test("the sound chip opens the pair's sounds and stops the playback", async () => {

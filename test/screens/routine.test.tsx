@@ -2,6 +2,7 @@ import { act, screen } from "expo-router/testing-library";
 import { fillSampleHistory } from "@/dev/sample-history";
 import { BUNDLED_PACK } from "@/src/lib/content/bundled-pack";
 import { createCatalog, formatPair } from "@/src/lib/content/catalog";
+import { createFakeClock } from "../fakes/fake-clock";
 import { advanceTime, answerAllTrials, pressControl, renderApp } from "../render-app";
 import { createTestDevice, startTestServices } from "../test-device";
 import { saveTestSession } from "../test-storage";
@@ -17,10 +18,12 @@ async function renderCompletedDay(url: string, device = createTestDevice()) {
 
 describe("Today", () => {
   test("moves to the next pair at midnight after a completed day", async () => {
-    const { device } = await renderCompletedDay("/");
+    const clock = createFakeClock("2027-01-08T23:59:59+09:00");
+    await renderCompletedDay("/", { ...createTestDevice(), clock });
     await screen.findByText("You're done for today!");
-    device.clock.advanceDays(1);
-    await advanceTime(15_000);
+
+    clock.advanceHours(1 / 3600);
+    await advanceTime(1000);
     expect(await screen.findByText("Day 2")).toBeVisible();
   });
 
@@ -46,7 +49,7 @@ describe("Today", () => {
     const { device, services } = await renderApp();
     await pressControl("Start");
     device.clock.advanceDays(1);
-    await advanceTime(15_000);
+    await advanceTime(60_000);
     await answerAllTrials(catalog.getPairForDay(1).wordA);
     expect(await services.storage.dayPlans.getPlan("2027-01-09")).toBeNull();
   });

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "expo-router/testing-library";
-import * as sentencePractice from "@/src/lib/hooks/use-sentence-practice";
+import * as sentencePractice from "@/src/lib/hooks/practice/use-sentence-practice";
 import { joinWords, listPhrases } from "@/src/lib/practice/sentence-words";
 import { LIGHT_THEME } from "@/src/lib/theme";
 import { createRoomNoise, FIRST_SENTENCE, joinAudio, loadReading } from "@/test/microphone-input";
@@ -106,6 +106,16 @@ test("a denied microphone leads to the system settings", async () => {
   expect(await screen.findByText("Allow the microphone")).toBeOnTheScreen();
   await pressControl("Open Settings");
   expect(openSettings).toHaveBeenCalled();
+});
+
+test("an open sheet hides the screen behind it from a screen reader", async () => {
+  const { device } = await renderPlayingSentence();
+  device.microphone.isPermissionGranted = false;
+
+  await pressControl("Record");
+  await screen.findByText("Allow the microphone");
+
+  expect(screen.queryByRole("button", { name: "Record" })).toBeNull();
 });
 
 test("retries native audio whose generation failed", async () => {

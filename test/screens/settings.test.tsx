@@ -1,12 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { usePreferences } from "@/src/lib/hooks/use-preferences";
+import { usePreferences } from "@/src/lib/hooks/settings/use-preferences";
 import { DARK_THEME } from "@/src/lib/theme";
 import { advanceTime, pressControl, renderApp } from "../render-app";
 import { createTestDevice } from "../test-device";
 import { saveTestSession } from "../test-storage";
 
 beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
+
+test("a changed name appears in Today's greeting", async () => {
+  await renderApp({ url: "/settings" });
+  await fireEvent.changeText(screen.getByLabelText("Name (optional)"), " Minji ");
+  await pressControl("Back");
+  expect(await screen.findByText("Ready for today's pair, Minji?")).toBeVisible();
+});
 
 describe("appearance", () => {
   test("the language changes at once", async () => {

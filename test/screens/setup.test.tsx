@@ -1,5 +1,8 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { InferenceError } from "@/src/lib/device/inference-runtime";
 import { createServices } from "@/src/lib/services";
+import { getModelPath } from "@/src/lib/voice/download/model-files";
 import { FAKE_MODEL_MANIFEST } from "@/test/fakes/fake-model";
 import { pressControl, renderApp } from "@/test/render-app";
 import { createTestDevice } from "@/test/test-device";
@@ -60,6 +63,14 @@ test("shows the manifest's size, then megabytes and time left, and can pause", a
   expect(device.downloader.requests.map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });
 
+test("a screen reader announces the end of the download", async () => {
+  const { device } = await renderFirstLaunch();
+
+  await pressControl("Download");
+
+  expect(device.screenReader.messages.at(-1)).toBe("You're all set!");
+});
+
 test("downloads on mobile data only after confirmation", async () => {
   const device = createTestDevice();
   device.network.setConnectionType("cellular");
@@ -84,5 +95,25 @@ test("a re-download from Settings that lacks space says so, and can be abandoned
   expect(screen.getByRole("alert")).toHaveTextContent(/600 MB/);
 
   await pressControl("Keep the current model");
+  expect(screen.getByText("You're all set!")).toBeOnTheScreen();
+});
+
+test("a model that turns out to be damaged ends the practice and can be downloaded again", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const device = createTestDevice();
+  device.synth.synthesizeUtterance = () =>
+    Promise.reject(new InferenceError("run_failed", "Invalid graph"));
+  const app = await renderApp({ device });
+  await pressControl("Start");
+
+  await device.files.writeBytes(
+    getModelPath(FAKE_MODEL_MANIFEST),
+    new Uint8Array(FAKE_MODEL_MANIFEST.sizeBytes),
+  );
+  await pressControl("Retry");
+  expect([app.getPathname(), router.canGoBack()]).toEqual(["/", false]);
+
+  await pressControl(/was damaged/);
+  await pressControl("Retry");
   expect(screen.getByText("You're all set!")).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { createCatalog } from "@/src/lib/content/catalog";
 import { i18n } from "@/src/lib/i18n";
 import { createServices } from "@/src/lib/services";
@@ -53,6 +53,17 @@ describe("the list", () => {
     await pressControl(/as in fish/);
     await pressControl(/^fork \/ pork/);
     expect(screen.getByText("/fɔrk/")).toBeOnTheScreen();
+  });
+
+  test("a double tap opens a sound once", async () => {
+    const app = await renderApp({ url: "/sounds" });
+    const row = screen.getByRole("button", { name: /as in fish/ });
+
+    await fireEvent.press(row);
+    await fireEvent.press(row);
+    await pressControl("Back");
+
+    expect(app.getPathname()).toBe("/sounds");
   });
 
   test.each(["/sound/unknown", "/compare/999"])("replaces the unknown link %s", async (url) => {

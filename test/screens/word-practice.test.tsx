@@ -1,4 +1,5 @@
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
 import type { PairSide } from "@/src/lib/content/types";
 import { createRoomNoise, FIRST_PAIR, joinAudio, loadReading } from "@/test/microphone-input";
 import { getPlayingPath, recordSpeech } from "@/test/record-speech";
@@ -49,4 +50,15 @@ test("says why noise was not measured", async () => {
   const app = await renderApp({ url: WORDS_URL });
   await recordSpeech(app, createRoomNoise(2, -30));
   expect(screen.getByText("Too noisy to measure")).toBeVisible();
+});
+
+test("a later visit shows nothing of an earlier one's attempts", async () => {
+  const app = await renderApp({ url: WORDS_URL });
+  await recordSpeech(app, createRoomNoise(2, -30));
+  await pressControl("Leave practice");
+
+  await act(() => router.navigate(WORDS_URL));
+
+  expect(await screen.findByRole("button", { name: "My recording" })).toBeDisabled();
+  expect(screen.queryByText("Too noisy to measure")).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { createRecorder, type Recorder } from "@/src/lib/practice/recorder";
+import { createRecorder, type Recorder } from "@/src/lib/practice/recording/recorder";
 import { createServices, type Services } from "@/src/lib/services";
 import { createFakeAppLifecycle } from "../fakes/fake-app-lifecycle";
 import { createFakeAudioOutput } from "../fakes/fake-audio-output";

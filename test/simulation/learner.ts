@@ -1,12 +1,12 @@
 import { sliceAudio, type PcmAudio } from "@/src/lib/analysis/pcm";
 import { PAIR_SIDES } from "@/src/lib/content/catalog";
-import type { PracticeDay } from "@/src/lib/contexts/practice-day-context";
 import type { DayPlan } from "@/src/lib/data/records";
 import { logRejection } from "@/src/lib/logger";
-import type { AttemptTarget } from "@/src/lib/practice/attempts";
-import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening-trials";
+import type { AttemptTarget } from "@/src/lib/practice/recording/attempts";
+import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening/listening-trials";
+import { loadPracticeDay, type PracticeDay } from "@/src/lib/practice/practice-day";
 import { prepareDayAudio } from "@/src/lib/practice/prepare-day-audio";
-import { finishListeningReview } from "@/src/lib/practice/review-schedule";
+import { finishListeningReview } from "@/src/lib/practice/listening/review-schedule";
 import { loadTodayOverview } from "@/src/lib/practice/today-overview";
 import type { TestDevice } from "../test-device";
 import type { AppProcess } from "./app-process";
@@ -38,15 +38,8 @@ export async function runVisit(visit: Visit): Promise<void> {
 
 async function practicePlan(visit: Visit, plan: DayPlan): Promise<void> {
   const { app, phone, random } = visit;
-  const { catalog, attempts } = app.services;
-  const practiceDateKey = phone.clock.getDateKey();
-  const day = {
-    plan,
-    pair: catalog.getPair(plan.pairId),
-    sentence: catalog.getSentence(plan.pairId),
-    practiceDateKey,
-    isReview: plan.dateKey !== practiceDateKey,
-  };
+  const { attempts } = app.services;
+  const day = (await loadPracticeDay(app.services, plan.dateKey, phone.clock.getDateKey()))!;
   for (let index = 0; index < DAILY_TRIAL_COUNT; index += 1)
     await answerTrial(visit, plan, "daily");
 

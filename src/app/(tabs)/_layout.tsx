@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/src/lib/components/icon";
-import { useSettings } from "@/src/lib/hooks/use-settings";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import { TYPOGRAPHY } from "@/src/lib/theme";
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "@/src/lib/components/empty-state";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { TabHeader } from "@/src/lib/components/headers";
 import { CalendarView } from "@/src/lib/components/history/calendar-view";
 import { DayList } from "@/src/lib/components/history/day-list";
@@ -10,7 +10,7 @@ import { TrendsView } from "@/src/lib/components/history/trends-view";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
-import type { DaySummary } from "@/src/lib/data/progress";
+import type { DaySummary } from "@/src/lib/data/progress/progress";
 import { useActiveDays } from "@/src/lib/hooks/use-active-days";
 import { SPACING } from "@/src/lib/theme";
 
@@ -25,7 +25,7 @@ export default function HistoryRoute(): ReactNode {
   function renderView(days: DaySummary[]): ReactNode {
     if (days.length === 0) {
       return (
-        <EmptyState
+        <MascotMessage
           mood="sleeping"
           title={t("history.emptyTitle")}
           message={t("history.emptyMessage")}

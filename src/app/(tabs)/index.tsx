@@ -10,7 +10,7 @@ import { ExtraActivities } from "@/src/lib/components/today/extra-activities";
 import { Greeting } from "@/src/lib/components/today/greeting";
 import { PairCard } from "@/src/lib/components/today/pair-card";
 import { StreakCard } from "@/src/lib/components/today/streak-card";
-import { useModelReady } from "@/src/lib/hooks/use-model-ready";
+import { useModelReady } from "@/src/lib/hooks/audio/use-model-ready";
 import { useToday } from "@/src/lib/hooks/use-today";
 import type { TodayOverview } from "@/src/lib/practice/today-overview";
 

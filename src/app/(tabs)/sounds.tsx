@@ -4,7 +4,7 @@ import { TabHeader } from "@/src/lib/components/headers";
 import { Screen } from "@/src/lib/components/screen";
 import { SoundList } from "@/src/lib/components/sounds/sound-list";
 import { WordPlayerNotice } from "@/src/lib/components/sounds/word-player-notice";
-import { useWordPlayer } from "@/src/lib/hooks/use-word-player";
+import { useWordPlayer } from "@/src/lib/hooks/audio/use-word-player";
 
 export default function SoundsRoute(): ReactNode {
   const { t } = useTranslation();

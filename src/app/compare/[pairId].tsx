@@ -12,7 +12,7 @@ import { PlayFooter } from "@/src/lib/components/sounds/play-buttons";
 import { SoundRow } from "@/src/lib/components/sounds/sound-summary";
 import { PAIR_SIDES } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useWordPlayer } from "@/src/lib/hooks/use-word-player";
+import { useWordPlayer } from "@/src/lib/hooks/audio/use-word-player";
 
 export default function CompareRoute(): ReactNode {
   const { t } = useTranslation();

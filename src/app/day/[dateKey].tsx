@@ -2,16 +2,16 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/src/lib/components/button";
-import { EmptyState } from "@/src/lib/components/empty-state";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { StackHeader } from "@/src/lib/components/headers";
 import { DayReviewContent } from "@/src/lib/components/history/day-review-content";
 import { ModelBanner } from "@/src/lib/components/model/model-banner";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useModelReady } from "@/src/lib/hooks/use-model-ready";
+import { useModelReady } from "@/src/lib/hooks/audio/use-model-ready";
 import { useStoredData } from "@/src/lib/hooks/use-stored-data";
-import { loadDayReview } from "@/src/lib/practice/day-review";
+import { loadDayReview } from "@/src/lib/practice/history/day-review";
 
 export default function DayReviewRoute(): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export default function DayReviewRoute(): ReactNode {
       <QueryView query={query}>
         {(review) =>
           review === null ? (
-            <EmptyState
+            <MascotMessage
               mood="puzzled"
               title={t("history.day.missingTitle")}
               message={t("history.day.missingMessage")}

@@ -9,7 +9,7 @@ import { SectionTitle } from "@/src/lib/components/list-section";
 import { Mascot } from "@/src/lib/components/mascot";
 import { Screen } from "@/src/lib/components/screen";
 import { LicenseRow } from "@/src/lib/components/settings/license-row";
-import { shareLog } from "@/src/lib/components/share-log";
+import { shareLog } from "@/src/lib/components/failure/share-log";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { SPACING } from "@/src/lib/theme";
 

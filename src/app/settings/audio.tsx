@@ -5,7 +5,7 @@ import { DeletionDialog } from "@/src/lib/components/audio-storage/deletion-dial
 import { StackHeader } from "@/src/lib/components/headers";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
-import { useAudioStorage } from "@/src/lib/hooks/use-audio-storage";
+import { useAudioStorage } from "@/src/lib/hooks/settings/use-audio-storage";
 
 export default function ManageAudioRoute(): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function ManageAudioRoute(): ReactNode {
   const { query, pendingDeletion } = controls;
   return (
     <Screen
-      header={<StackHeader title={t("audioStorage.title")} />}
+      header={<StackHeader title={t("settings.pages.audio")} />}
       isScrollable={!query.isSuccess}
     >
       <QueryView query={query}>

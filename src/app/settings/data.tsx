@@ -7,17 +7,20 @@ import { ConfirmDialog } from "@/src/lib/components/confirm-dialog";
 import { StackHeader } from "@/src/lib/components/headers";
 import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
-import { ConsentSection } from "@/src/lib/components/statistics/consent-section";
-import { useMyData } from "@/src/lib/hooks/use-my-data";
+import { ConsentSection } from "@/src/lib/components/settings/consent-section";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import { useMyData } from "@/src/lib/hooks/settings/use-my-data";
 import { RETENTION_DAYS } from "@/src/lib/statistics/limits";
 
 export default function MyDataRoute(): ReactNode {
   const { t } = useTranslation();
   const { hasConsent, setConsent, deleteStatus, deleteServerRecords, hasSaveFailed } = useMyData();
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasOutcome = deleteStatus === "deleted" || deleteStatus === "pending";
+  useAnnouncement(hasOutcome ? t(`myData.${deleteStatus}`) : null);
 
   return (
-    <Screen header={<StackHeader title={t("myData.title")} />}>
+    <Screen header={<StackHeader title={t("settings.pages.data")} />}>
       {hasSaveFailed && <Notice tone="danger" message={t("common.saveFailed")} />}
       <ConsentSection hasConsent={hasConsent} onChange={setConsent} />
       <Card>

@@ -9,6 +9,7 @@ import { Screen } from "@/src/lib/components/screen";
 import { AppearanceSection } from "@/src/lib/components/settings/appearance-section";
 import { ModelRow } from "@/src/lib/components/model/model-row";
 import { RecognitionSection } from "@/src/lib/components/recognition/recognition-section";
+import { NameCard } from "@/src/lib/components/settings/name-card";
 import { ReminderSection } from "@/src/lib/components/settings/reminder-section";
 import { VoiceProfileRow } from "@/src/lib/components/settings/voice-profile-row";
 
@@ -16,6 +17,7 @@ export default function SettingsRoute(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t("settings.title")} />}>
+      <NameCard />
       <ReminderSection />
       <AppearanceSection />
       <ListSection title={t("settings.audio")}>

@@ -12,7 +12,7 @@ export default function PrivacyRoute(): ReactNode {
   const { t } = useTranslation();
   const { summary, sections } = privacyPolicy[useLanguage()];
   return (
-    <Screen header={<StackHeader title={t("privacy.title")} />}>
+    <Screen header={<StackHeader title={t("settings.pages.privacy")} />}>
       <Notice icon="shield-check-outline" message={summary} />
       {sections.map(({ heading, paragraphs }) => (
         <Card key={heading}>

@@ -9,7 +9,7 @@ import { PlayFooter } from "@/src/lib/components/sounds/play-buttons";
 import { SoundPairs } from "@/src/lib/components/sounds/sound-pairs";
 import { SoundSummary } from "@/src/lib/components/sounds/sound-summary";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useWordPlayer } from "@/src/lib/hooks/use-word-player";
+import { useWordPlayer } from "@/src/lib/hooks/audio/use-word-player";
 import type { Utterance } from "@/src/lib/voice/synth";
 
 export default function SoundRoute(): ReactNode {

@@ -5,7 +5,7 @@ import { ServicesProvider } from "@/src/lib/contexts/services-context";
 import { NewerDatabaseError } from "@/src/lib/data/migrations/migrate-database";
 import { logError } from "@/src/lib/logger";
 import type { Services } from "@/src/lib/services";
-import { FailureScreen } from "./failure-screen";
+import { FailureScreen } from "./failure/failure-screen";
 
 type Startup = { services: Services } | { error: unknown } | null;
 

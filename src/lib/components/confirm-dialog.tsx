@@ -5,6 +5,7 @@ import { useTheme } from "@/src/lib/contexts/theme-context";
 import { SPACING } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 import { Button } from "./button";
+import { ButtonRow } from "./button-row";
 
 type Props = {
   isOpen: boolean;
@@ -12,7 +13,6 @@ type Props = {
   message: string;
   /** Names the action, such as "Delete". */
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
   onConfirm: () => void;
@@ -37,23 +37,23 @@ export function ConfirmDialog(props: Props): ReactNode {
             <AppText role="heading" variant="title">
               {props.title}
             </AppText>
-            <AppText color="textMuted">{props.message}</AppText>
-            <View style={styles.actions}>
+            <AppText color="textMuted" style={styles.message}>
+              {props.message}
+            </AppText>
+            <ButtonRow>
               <Button
                 variant="text"
-                label={props.cancelLabel ?? t("common.cancel")}
+                label={t("common.cancel")}
                 disabled={props.isBusy}
                 onPress={props.onCancel}
-                style={styles.action}
               />
               <Button
                 variant={props.isDestructive ? "danger" : "primary"}
                 label={props.confirmLabel}
                 isBusy={props.isBusy}
                 onPress={props.onConfirm}
-                style={styles.action}
               />
-            </View>
+            </ButtonRow>
           </ScrollView>
         </View>
       </View>
@@ -71,6 +71,5 @@ const styles = StyleSheet.create({
   },
   dialog: { width: "100%", maxWidth: 400, maxHeight: "100%" },
   content: { gap: SPACING.md, padding: SPACING.xl },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginTop: SPACING.sm },
-  action: { flexGrow: 1 },
+  message: { marginBottom: SPACING.sm },
 });

@@ -5,15 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
+import { navigateBack } from "./navigation";
 
 /** The header does not scroll, so large text must leave room for the content below it. */
 const MAX_TITLE_FONT_SCALE = 1.3;
-
-/** A screen that a link or a notification opened has nothing behind it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
 
 export function StackHeader({
   title,

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/src/lib/contexts/theme-context";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { SPACING, TONE_COLORS, type Tone } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 import { Card } from "./card";
@@ -25,6 +26,7 @@ export function Notice({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  useAnnouncement(tone === "danger" ? message : null);
   return (
     <Card style={{ backgroundColor: colors[background] }}>
       <View accessible role={tone === "danger" ? "alert" : undefined} style={styles.row}>

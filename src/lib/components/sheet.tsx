@@ -4,11 +4,12 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/src/lib/contexts/theme-context";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { RADIUS, SPACING } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 
@@ -29,6 +30,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  useAnnouncement(title);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -56,6 +58,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
       // The default would merge the whole sheet into one element for screen readers.
       accessible={false}
       topInset={insets.top + SPACING.xl}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       // The library's background and handle are announced in English, whatever the language.
       backgroundComponent={null}
@@ -66,7 +69,6 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
     >
       <BottomSheetScrollView>
         <View
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
@@ -78,6 +80,15 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** VoiceOver ignores only the siblings of a modal view, so this must wrap the whole sheet. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -95,6 +106,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: "box-none" },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
   handle: { alignSelf: "center", width: 36, height: 4, borderRadius: RADIUS.round },

@@ -2,7 +2,7 @@ import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { createContext, use, useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { usePreferences } from "@/src/lib/hooks/use-preferences";
+import { usePreferences } from "@/src/lib/hooks/settings/use-preferences";
 import { i18n } from "@/src/lib/i18n";
 import { DARK_THEME, LIGHT_THEME, type Theme } from "@/src/lib/theme";
 

@@ -1,4 +1,4 @@
-export interface ChangeNotifier {
+interface ChangeNotifier {
   /** Returns the function that removes the listener. */
   subscribe(listener: () => void): () => void;
   notifyChange(): void;

@@ -3,9 +3,9 @@ import type { DateKey } from "@/src/lib/device/clock";
 
 export type DayPlan = { dateKey: DateKey; dayNumber: number; pairId: number; completed: boolean };
 
-export type SessionStatus = "measured" | "not_measured" | "no_sound";
+type SessionStatus = "measured" | "not_measured" | "no_sound";
 
-export type RecognitionMark = "match" | "mismatch" | "unchecked";
+type RecognitionMark = "match" | "mismatch" | "unchecked";
 
 /** One recording attempt. A reading is a session whose `sentenceMatch` is "same". */
 export type Session = {

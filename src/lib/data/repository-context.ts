@@ -1,6 +1,6 @@
 import type { Pair } from "@/src/lib/content/types";
 import type { Clock } from "@/src/lib/device/clock";
-import type { FileTransactions } from "./file-transactions";
+import type { FileTransactions } from "./audio/file-transactions";
 import type { SerializedDatabase } from "./serialized-database";
 
 /** The part of the catalog that the storage needs. */

@@ -30,7 +30,7 @@ export type Settings = {
 };
 
 /** The quota changes through `recordings.setQuota`, which also evicts. */
-export type SettingsChanges = Partial<Omit<Settings, "quotaMB" | "installId">>;
+type SettingsChanges = Partial<Omit<Settings, "quotaMB" | "installId">>;
 
 export interface SettingsRepository {
   /** The committed settings. */
@@ -54,6 +54,11 @@ const DEFAULT_SETTINGS: Omit<Settings, "installId"> = {
   retiredInstallIds: [],
   reminderTime: null,
 };
+
+/** Null for a blank name. */
+export function normalizeDisplayName(text: string): string | null {
+  return text.normalize().trim() || null;
+}
 
 export async function openSettingsRepository(
   { database }: RepositoryContext,

@@ -2,7 +2,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-q
 import { useIsFocused } from "expo-router";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { addDaysToDateKey } from "@/src/lib/data/date-keys";
-import type { DaySummary } from "@/src/lib/data/progress";
+import type { DaySummary } from "@/src/lib/data/progress/progress";
 import type { DateKey } from "@/src/lib/device/clock";
 
 /** Several screens of rows. */

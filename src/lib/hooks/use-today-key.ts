@@ -1,23 +1,34 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { useCallback, useSyncExternalStore } from "react";
 import { useServices } from "@/src/lib/contexts/services-context";
-import type { DateKey } from "@/src/lib/device/clock";
-
-/** Neither platform reports midnight or a changed clock to JavaScript. */
-const POLL_INTERVAL_MS = 15_000;
+import type { Clock, DateKey } from "@/src/lib/device/clock";
 
 /** Today's date, which changes at midnight and on return to the app. */
 export function useTodayKey(): DateKey {
   const { clock, appLifecycle } = useServices().device;
+
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const timer = setInterval(onChange, POLL_INTERVAL_MS);
-      const unsubscribe = appLifecycle.subscribe(onChange);
-      return () => {
-        clearInterval(timer);
-        unsubscribe();
-      };
+      const removers = [subscribeToMinutes(clock, onChange), appLifecycle.subscribe(onChange)];
+      return () => removers.forEach((removeListener) => removeListener());
     },
-    [appLifecycle],
+    [clock, appLifecycle],
   );
+
   return useSyncExternalStore(subscribe, clock.getDateKey);
+}
+
+/** Neither platform reports midnight or a changed clock, so `listener` runs as each minute starts. */
+function subscribeToMinutes(clock: Clock, listener: () => void): () => void {
+  let timer = scheduleTick();
+
+  function scheduleTick(): ReturnType<typeof setTimeout> {
+    const elapsedMs = clock.getNow().getTime() % millisecondsInMinute;
+    return setTimeout(() => {
+      timer = scheduleTick();
+      listener();
+    }, millisecondsInMinute - elapsedMs);
+  }
+
+  return () => clearTimeout(timer);
 }

@@ -5,7 +5,7 @@ import { useServices } from "@/src/lib/contexts/services-context";
 import { logRejection } from "@/src/lib/logger";
 import { prepareDayAudio } from "@/src/lib/practice/prepare-day-audio";
 import { loadTodayOverview, type TodayOverview } from "@/src/lib/practice/today-overview";
-import { useModelReady } from "./use-model-ready";
+import { useModelReady } from "./audio/use-model-ready";
 import { useStoredData } from "./use-stored-data";
 import { useTodayKey } from "./use-today-key";
 

@@ -6,7 +6,7 @@ import type { AudioLibrary } from "@/src/lib/voice/audio-library";
 import type { JobPriority } from "@/src/lib/voice/generation-queue";
 import type { OwnVoice } from "@/src/lib/voice/own-voice";
 import type { Utterance } from "@/src/lib/voice/synth";
-import { listReviewItems, listWordUtterances } from "./listening-trials";
+import { listReviewItems, listWordUtterances } from "./listening/listening-trials";
 
 type Dependencies = {
   catalog: Catalog;

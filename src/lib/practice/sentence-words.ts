@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import type { TimeSpan } from "@/src/lib/analysis/pcm";
 import type { SentenceWord } from "@/src/lib/content/types";
 
@@ -16,11 +17,11 @@ export function listPhrases(words: SentenceWord[]): WordRange[] {
 }
 
 export function listWordIndexes({ firstIndex, lastIndex }: WordRange): number[] {
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+  return range(firstIndex, lastIndex + 1);
 }
 
-export function joinWords(words: SentenceWord[], range: WordRange): string {
-  return listWordIndexes(range)
+export function joinWords(words: SentenceWord[], wordRange: WordRange): string {
+  return listWordIndexes(wordRange)
     .map((index) => words[index].text)
     .join(" ");
 }

@@ -15,7 +15,7 @@ const UPLOAD_DELAYS_MS = [15_000, 30_000, 60_000, 120_000];
 /** An event is dropped after this many failures, so that a refused one cannot block the rest. */
 const MAX_ATTEMPTS_PER_EVENT = 20;
 
-export interface EventUploader {
+interface EventUploader {
   enqueueEvent(event: StatisticsEvent): Promise<void>;
   /** Uploads now, with a new series of retries. */
   flushEvents(): void;

@@ -7,7 +7,7 @@ import type { CollectorDependencies } from "./event-uploader";
  */
 const REPEAT_DELAY_MS = 120_000;
 
-export interface ServerDelete {
+interface ServerDelete {
   requestDelete(): Promise<void>;
   /** Sends nothing unless a delete is pending. */
   sendPendingDelete(): Promise<void>;

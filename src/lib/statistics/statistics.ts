@@ -22,7 +22,7 @@ export interface Statistics {
   deleteServerRecords(): Promise<void>;
 }
 
-export type StatisticsDependencies = {
+type StatisticsDependencies = {
   config: { collectorUrl: string | null };
   storage: Pick<Storage, "settings" | "statisticsQueue">;
   crashReporter: CrashReporter;

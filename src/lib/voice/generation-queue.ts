@@ -3,7 +3,7 @@ const PRIORITIES = ["visible", "today", "ahead"] as const;
 
 export type JobPriority = (typeof PRIORITIES)[number];
 
-export type GenerationJob<Result> = {
+type GenerationJob<Result> = {
   /** A request for a key that is already queued or running shares that job and can promote it. */
   key: string;
   priority: JobPriority;

@@ -1,13 +1,14 @@
-import { Redirect, Stack, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { Stack, useLocalSearchParams } from "expo-router";
+import { useEffect, type ReactNode } from "react";
+import { RedirectBack } from "@/src/lib/components/navigation";
 import { QueryView } from "@/src/lib/components/query-view";
-import { PracticeDayContext, type PracticeDay } from "@/src/lib/contexts/practice-day-context";
+import { PracticeDayContext } from "@/src/lib/contexts/practice-day-context";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { DateKey } from "@/src/lib/device/clock";
-import { useModelReady } from "@/src/lib/hooks/use-model-ready";
+import { useModelReady } from "@/src/lib/hooks/audio/use-model-ready";
 import { useStackOptions } from "@/src/lib/hooks/use-stack-options";
 import { useStoredSnapshot } from "@/src/lib/hooks/use-stored-data";
-import type { Services } from "@/src/lib/services";
+import { loadPracticeDay } from "@/src/lib/practice/practice-day";
 
 export default function PracticeLayout(): ReactNode {
   const services = useServices();
@@ -16,14 +17,16 @@ export default function PracticeLayout(): ReactNode {
   const isModelReady = useModelReady();
   // Loaded once for each visit, so that practice that runs past midnight stays with its day.
   const query = useStoredSnapshot(["practiceDay", dateKey], () =>
-    loadPracticeDay(services, dateKey),
+    loadPracticeDay(services, dateKey, services.device.clock.getDateKey()),
   );
+
+  useEffect(() => services.attempts.clearAttempts, [services, dateKey]);
 
   return (
     <QueryView query={query}>
       {(practiceDay) =>
         practiceDay === null || !isModelReady ? (
-          <Redirect href="/" />
+          <RedirectBack href="/" />
         ) : (
           <PracticeDayContext value={practiceDay}>
             <Stack screenOptions={screenOptions} />
@@ -32,20 +35,4 @@ export default function PracticeLayout(): ReactNode {
       }
     </QueryView>
   );
-}
-
-async function loadPracticeDay(
-  { storage, catalog, device }: Services,
-  dateKey: DateKey,
-): Promise<PracticeDay | null> {
-  const practiceDateKey = device.clock.getDateKey();
-  const plan = await storage.dayPlans.getPlan(dateKey);
-  if (plan === null) return null;
-  return {
-    plan,
-    pair: catalog.getPair(plan.pairId),
-    sentence: catalog.getSentence(plan.pairId),
-    practiceDateKey,
-    isReview: dateKey !== practiceDateKey,
-  };
 }

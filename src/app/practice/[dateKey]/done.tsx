@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
-import { Celebration } from "@/src/lib/components/done/celebration";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { PracticeTotalRows, SummaryRow } from "@/src/lib/components/done/summary-rows";
-import { ScoreBars } from "@/src/lib/components/history/score-bars";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
 import { StreakCard } from "@/src/lib/components/today/streak-card";
 import { formatPair } from "@/src/lib/content/catalog";
-import { useDayOutcome, type DayOutcome } from "@/src/lib/hooks/use-day-outcome";
+import { useDayOutcome, type DayOutcome } from "@/src/lib/hooks/practice/use-day-outcome";
 
 export default function DoneRoute(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export default function DoneRoute(): ReactNode {
       <QueryView query={query}>
         {({ kind, summary, streak, nextPair }) => (
           <>
-            <Celebration
+            <MascotMessage
               mood={kind === "unfinished" ? "singing" : "cheering"}
               title={t(`done.${kind}.title`, { dayNumber: summary.dayNumber })}
               message={t(`done.${kind}.message`)}
@@ -29,7 +29,7 @@ export default function DoneRoute(): ReactNode {
             <Card>
               {summary.bestScores && (
                 <>
-                  <AppText variant="heading">{t("done.bestScores")}</AppText>
+                  <AppText variant="heading">{t("common.bestScores")}</AppText>
                   <ScoreBars scores={summary.bestScores} />
                 </>
               )}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { ListeningQuiz } from "@/src/lib/components/listening/listening-quiz";
 import { PracticeHeader } from "@/src/lib/components/practice-header";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
-import { planDailyTrials } from "@/src/lib/practice/listening-trials";
+import { planDailyTrials } from "@/src/lib/practice/listening/listening-trials";
 
 export default function ListenRoute(): ReactNode {
   const { plan, pair } = usePracticeDay();

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { PracticeHeader } from "@/src/lib/components/practice-header";
 import { RecognitionPromptSheet } from "@/src/lib/components/recognition/recognition-prompt-sheet";
 import { ControlButton, SpeedButton } from "@/src/lib/components/recording/control-button";
-import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import { ClipNotice, RecordingProblemCard } from "@/src/lib/components/recording/recording-notices";
 import { RecordingPanel } from "@/src/lib/components/recording/recording-panel";
 import { Screen } from "@/src/lib/components/screen";
 import { SentenceCard } from "@/src/lib/components/sentence/sentence-card";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
-import { useSentencePractice } from "@/src/lib/hooks/use-sentence-practice";
-import { isRecorderActive } from "@/src/lib/practice/recorder";
+import { useSentencePractice } from "@/src/lib/hooks/practice/use-sentence-practice";
+import { isRecorderActive } from "@/src/lib/practice/recording/recorder";
 
 export default function SentenceRoute(): ReactNode {
   const { t } = useTranslation();

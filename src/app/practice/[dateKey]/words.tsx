@@ -3,22 +3,22 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PracticeHeader } from "@/src/lib/components/practice-header";
 import { ControlButton, SpeedButton } from "@/src/lib/components/recording/control-button";
-import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
-import { LoopOption } from "@/src/lib/components/recording/playback-options";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
+import { LoopOption } from "@/src/lib/components/playback/playback-options";
 import {
   AttemptNotices,
   ClipNotice,
   RecordingProblemCard,
 } from "@/src/lib/components/recording/recording-notices";
 import { RecordingPanel } from "@/src/lib/components/recording/recording-panel";
-import { SourceToggle } from "@/src/lib/components/recording/source-toggle";
+import { SourceToggle } from "@/src/lib/components/playback/source-toggle";
 import { Screen } from "@/src/lib/components/screen";
 import { ArticulationTip } from "@/src/lib/components/words/articulation-tip";
 import { WordTabs } from "@/src/lib/components/words/word-tabs";
 import { getWordText } from "@/src/lib/content/catalog";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
-import { useWordPractice } from "@/src/lib/hooks/use-word-practice";
-import { isRecorderActive } from "@/src/lib/practice/recorder";
+import { useWordPractice } from "@/src/lib/hooks/practice/use-word-practice";
+import { isRecorderActive, isRecordingProblem } from "@/src/lib/practice/recording/recorder";
 
 export default function WordsRoute(): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +51,9 @@ export default function WordsRoute(): ReactNode {
   return (
     <Screen header={<PracticeHeader step="words" />} footer={footer}>
       <RecordingProblemCard status={status} onRetry={practice.startRecording} />
-      {attempt && !isRecording && status !== "no_sound" && <AttemptNotices attempt={attempt} />}
+      {attempt && !isRecording && !isRecordingProblem(status) && (
+        <AttemptNotices attempt={attempt} />
+      )}
       <ClipNotice clip={practice.clip} />
       {comparison.hasFailed && <PlaybackFailureNotice />}
       <WordTabs pair={pair} selectedSide={side} onSelect={practice.selectSide} />

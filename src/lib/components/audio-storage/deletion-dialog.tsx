@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/src/lib/components/confirm-dialog";
-import { BYTES_PER_MEGABYTE } from "@/src/lib/data/eviction";
-import type { Deletion } from "@/src/lib/hooks/use-audio-storage";
+import { BYTES_PER_MEGABYTE } from "@/src/lib/data/audio/eviction";
+import type { Deletion } from "@/src/lib/hooks/settings/use-audio-storage";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { formatMegabytes } from "./format-megabytes";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/lib/components/notice";
 import { QUOTA_CHOICES_MB } from "@/src/lib/data/settings";
-import { useSettings } from "@/src/lib/hooks/use-settings";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 
 export function OverQuotaNotice({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();

@@ -1,15 +1,12 @@
-import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Button } from "@/src/lib/components/button";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useStoredData } from "@/src/lib/hooks/use-stored-data";
 import { logRejection } from "@/src/lib/logger";
+import { ManageAudioButton } from "./manage-audio-button";
 import { OverQuotaNotice } from "./over-quota-notice";
 
 /** Shown at most once a day, when protected recordings alone exceed the quota. */
 export function QuotaPrompt(): ReactNode {
-  const { t } = useTranslation();
   const { storage, device } = useServices();
   const { data: usage } = useStoredData(["audioUsage"], storage.recordings.getUsage);
   // Read once, because showing the prompt stores today's date.
@@ -29,11 +26,7 @@ export function QuotaPrompt(): ReactNode {
   if (!isVisible) return null;
   return (
     <OverQuotaNotice>
-      <Button
-        variant="text"
-        label={t("audioStorage.title")}
-        onPress={() => router.navigate("/settings/audio")}
-      />
+      <ManageAudioButton />
     </OverQuotaNotice>
   );
 }

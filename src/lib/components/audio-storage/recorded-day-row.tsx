@@ -5,7 +5,7 @@ import { ListRow } from "@/src/lib/components/list-row";
 import { ListSection } from "@/src/lib/components/list-section";
 import { formatPair } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
-import type { DaySummary } from "@/src/lib/data/progress";
+import type { DaySummary } from "@/src/lib/data/progress/progress";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { formatMegabytes } from "./format-megabytes";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
-import type { TrialCounts } from "@/src/lib/data/listening";
+import type { TrialCounts } from "@/src/lib/data/progress/listening";
 import { SPACING } from "@/src/lib/theme";
 
 /** The counts that both a day and the whole course have. */
@@ -17,7 +17,7 @@ export function PracticeTotalRows({
       {trialCount > 0 && (
         <SummaryRow
           label={t("steps.listen")}
-          value={t("done.listeningResult", { trialCount, correctTrialCount })}
+          value={t("listening.correctTrials", { trialCount, correctTrialCount })}
         />
       )}
       <SummaryRow label={t("done.attempts")} value={t("done.attemptCount", { sessionCount })} />

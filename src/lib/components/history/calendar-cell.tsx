@@ -6,7 +6,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import type { CalendarDate, CalendarMark } from "@/src/lib/practice/calendar-month";
+import type { CalendarDate, CalendarMark } from "@/src/lib/practice/history/calendar-month";
 import { MIN_TARGET_SIZE, RADIUS, type Palette } from "@/src/lib/theme";
 
 /** Seven columns leave no room for larger text. */

@@ -4,7 +4,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { listWeekDateKeys } from "@/src/lib/data/date-keys";
 import type { DateKey } from "@/src/lib/device/clock";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
-import type { CalendarMonth } from "@/src/lib/practice/calendar-month";
+import type { CalendarMonth } from "@/src/lib/practice/history/calendar-month";
 import { SPACING } from "@/src/lib/theme";
 import { CalendarCell, MAX_CALENDAR_FONT_SCALE } from "./calendar-cell";
 

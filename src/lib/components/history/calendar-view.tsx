@@ -6,16 +6,18 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { IconButton } from "@/src/lib/components/icon-button";
+import { Legend } from "@/src/lib/components/legend";
 import { Notice } from "@/src/lib/components/notice";
 import { QueryView } from "@/src/lib/components/query-view";
 import { useServices } from "@/src/lib/contexts/services-context";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { useTodayKey } from "@/src/lib/hooks/use-today-key";
 import {
   CALENDAR_MARKS,
   loadCalendarMonth,
   type CalendarMonth,
-} from "@/src/lib/practice/calendar-month";
+} from "@/src/lib/practice/history/calendar-month";
 import { MIN_TARGET_SIZE, SPACING } from "@/src/lib/theme";
 import { MarkShape } from "./calendar-cell";
 import { CalendarGrid } from "./calendar-grid";
@@ -39,7 +41,12 @@ export function CalendarView(): ReactNode {
           <Card style={styles.card}>
             <MonthSwitcher month={month} monthOffset={monthOffset} onChange={setMonthOffset} />
             <CalendarGrid weeks={month.weeks} todayKey={todayKey} />
-            <Legend />
+            <Legend
+              entries={CALENDAR_MARKS.map((mark) => ({
+                symbol: <MarkShape mark={mark} size={14} />,
+                label: t(`history.calendar.marks.${mark}`),
+              }))}
+            />
           </Card>
           <Notice
             icon="calendar-check-outline"
@@ -64,6 +71,8 @@ type MonthSwitcherProps = {
 function MonthSwitcher({ month, monthOffset, onChange }: MonthSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const formatMonth = useDateFormat("month");
+  const title = formatMonth(month.firstDateKey);
+  useAnnouncement(title);
   return (
     <View style={styles.switcher}>
       <IconButton
@@ -72,8 +81,8 @@ function MonthSwitcher({ month, monthOffset, onChange }: MonthSwitcherProps): Re
         disabled={!month.hasEarlierPractice}
         onPress={() => onChange(monthOffset - 1)}
       />
-      <AppText role="heading" aria-live="polite" variant="heading" isCentered style={styles.title}>
-        {formatMonth(month.firstDateKey)}
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        {title}
       </AppText>
       <IconButton
         icon="chevron-right"
@@ -81,22 +90,6 @@ function MonthSwitcher({ month, monthOffset, onChange }: MonthSwitcherProps): Re
         disabled={monthOffset === 0}
         onPress={() => onChange(monthOffset + 1)}
       />
-    </View>
-  );
-}
-
-function Legend(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View aria-hidden style={styles.legend}>
-      {CALENDAR_MARKS.map((mark) => (
-        <View key={mark} style={styles.legendEntry}>
-          <MarkShape mark={mark} size={14} />
-          <AppText variant="caption" color="textMuted">
-            {t(`history.calendar.marks.${mark}`)}
-          </AppText>
-        </View>
-      ))}
     </View>
   );
 }
@@ -112,11 +105,4 @@ const styles = StyleSheet.create({
   },
   switcher: { flexDirection: "row", alignItems: "center" },
   title: { flex: 1 },
-  legend: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    columnGap: SPACING.lg,
-  },
-  legendEntry: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 });

@@ -8,11 +8,11 @@ import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { formatPair } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
-import type { DaySummary } from "@/src/lib/data/progress";
+import type { DaySummary } from "@/src/lib/data/progress/progress";
 import { SCORE_NAMES } from "@/src/lib/data/records";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { SPACING } from "@/src/lib/theme";
-import { ScoreBars } from "./score-bars";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 
 type Props = { days: DaySummary[]; onEndReached: () => void };
 

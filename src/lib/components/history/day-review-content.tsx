@@ -6,12 +6,12 @@ import { Card } from "@/src/lib/components/card";
 import { SectionTitle } from "@/src/lib/components/list-section";
 import { Notice } from "@/src/lib/components/notice";
 import { formatPair } from "@/src/lib/content/catalog";
-import type { DaySummary } from "@/src/lib/data/progress";
+import type { DaySummary } from "@/src/lib/data/progress/progress";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
-import type { DayReview } from "@/src/lib/practice/day-review";
+import type { DayReview } from "@/src/lib/practice/history/day-review";
 import { NativeAudioButton } from "./native-audio-button";
 import { RecordingComparison } from "./recording-comparison";
-import { ScoreBars } from "./score-bars";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 
 type Props = DayReview & { isModelReady: boolean };
 
@@ -69,7 +69,7 @@ function TotalsCard({ day }: { day: DaySummary }): ReactNode {
     <Card accessible>
       <View>
         <AppText variant="heading">
-          {t(bestScores ? "history.bestScores" : "history.noScores")}
+          {t(bestScores ? "common.bestScores" : "history.noScores")}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {totals.filter(Boolean).join(" · ")}

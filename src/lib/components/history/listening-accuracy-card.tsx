@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Meter } from "@/src/lib/components/meter";
-import { useLanguage } from "@/src/lib/hooks/use-language";
-import type { ContrastResult } from "@/src/lib/practice/trends";
+import { useContrastFormat } from "@/src/lib/hooks/use-content-text";
+import type { ContrastResult } from "@/src/lib/practice/history/trends";
 import { SPACING } from "@/src/lib/theme";
 
 export function ListeningAccuracyCard({ results }: { results: ContrastResult[] }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatContrast = useContrastFormat();
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="textMuted">
@@ -20,9 +20,9 @@ export function ListeningAccuracyCard({ results }: { results: ContrastResult[] }
         <View key={contrast.id} accessible style={styles.result}>
           <View style={styles.figures}>
             <View style={styles.names}>
-              <AppText>{language === "ko" ? contrast.labelKo : contrast.label}</AppText>
+              <AppText>{formatContrast(contrast)}</AppText>
               <AppText variant="caption" color="textMuted">
-                {t("history.trends.correctTrials", { trialCount, correctTrialCount })}
+                {t("listening.correctTrials", { trialCount, correctTrialCount })}
               </AppText>
             </View>
             <AppText variant="heading">{`${Math.round(100 * accuracy)}%`}</AppText>

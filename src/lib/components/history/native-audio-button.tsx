@@ -1,13 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/audio-sources";
+import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { Button } from "@/src/lib/components/button";
 import { Notice } from "@/src/lib/components/notice";
-import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import type { Sentence } from "@/src/lib/content/types";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { usePlayback } from "@/src/lib/hooks/use-playback";
+import { usePlayback } from "@/src/lib/hooks/audio/use-playback";
 import type { Utterance } from "@/src/lib/voice/synth";
 
 /** Generates the audio only when pressed, so that browsing earlier days does not run the model. */
@@ -37,7 +37,7 @@ export function NativeAudioButton({ sentence }: { sentence: Sentence }): ReactNo
         isBusy={generation.isPending}
         onPress={toggleAudio}
       />
-      {generation.isError && <Notice tone="danger" message={t("history.day.nativeFailed")} />}
+      {generation.isError && <Notice tone="danger" message={t("playback.generationFailed")} />}
       {failedPath !== null && <PlaybackFailureNotice />}
     </>
   );

@@ -2,16 +2,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
-import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/audio-sources";
+import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { Card } from "@/src/lib/components/card";
 import { IconButton } from "@/src/lib/components/icon-button";
-import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
-import type { RecordingPair } from "@/src/lib/data/course-summary";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
+import type { RecordingPair } from "@/src/lib/data/progress/course-summary";
 import { getScores, type RecordedSession } from "@/src/lib/data/records";
 import { useLanguage } from "@/src/lib/hooks/use-language";
-import { usePlayback, type PlaybackControls } from "@/src/lib/hooks/use-playback";
+import { usePlayback, type PlaybackControls } from "@/src/lib/hooks/audio/use-playback";
 import { SPACING } from "@/src/lib/theme";
-import { ScoreBars } from "./score-bars";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 
 /** The window width, in points at the default text size, that two tiles need. */
 const MIN_SIDE_BY_SIDE_WIDTH = 260;
@@ -81,7 +81,7 @@ function RecordingTile({ session, label, subject, playback, isCompact }: TilePro
         </AppText>
         {session.status === "not_measured" && (
           <AppText variant="label" color="textMuted" isCentered={!isCompact}>
-            {t("history.comparison.notMeasured")}
+            {t("result.notMeasured")}
           </AppText>
         )}
       </View>

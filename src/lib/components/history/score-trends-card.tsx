@@ -5,7 +5,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Chip } from "@/src/lib/components/chip";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
-import type { ScoreTrends } from "@/src/lib/practice/trends";
+import type { ScoreTrends } from "@/src/lib/practice/history/trends";
 import { SPACING } from "@/src/lib/theme";
 import { ScoreChart } from "./score-chart";
 

@@ -5,7 +5,7 @@ import { Notice } from "@/src/lib/components/notice";
 import { QueryView } from "@/src/lib/components/query-view";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useStoredData } from "@/src/lib/hooks/use-stored-data";
-import { loadTrends } from "@/src/lib/practice/trends";
+import { loadTrends } from "@/src/lib/practice/history/trends";
 import { ListeningAccuracyCard } from "./listening-accuracy-card";
 import { ScoreTrendsCard } from "./score-trends-card";
 

@@ -1,17 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText } from "@/src/lib/components/app-text";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { IconButton } from "@/src/lib/components/icon-button";
-import { Mascot, type MascotMood } from "@/src/lib/components/mascot";
+import type { MascotMood } from "@/src/lib/components/mascot";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { Notice } from "@/src/lib/components/notice";
-import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import { Screen } from "@/src/lib/components/screen";
+import { Spinner } from "@/src/lib/components/spinner";
 import { getWordText, PAIR_SIDES } from "@/src/lib/content/catalog";
 import type { PairSide } from "@/src/lib/content/types";
-import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useListeningQuiz, type ListeningQuizOptions } from "@/src/lib/hooks/use-listening-quiz";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import {
+  useListeningQuiz,
+  type ListeningQuizOptions,
+} from "@/src/lib/hooks/practice/use-listening-quiz";
 import { SPACING } from "@/src/lib/theme";
 import { ChoiceTile, type ChoiceMark } from "./choice-tile";
 import { TrialProgress } from "./trial-progress";
@@ -41,6 +45,10 @@ export function ListeningQuiz({
     return side === chosenSide ? "wrong" : null;
   }
 
+  const phase = getMark(chosenSide) ?? quiz.audioStatus;
+  const title = t(`listening.${phase}.title`, { word: getWordText(trial.pair, trial.side) });
+  useAnnouncement(isAnswered || phase === "failed" ? title : null);
+
   const footer = (
     <View style={styles.actions}>
       <IconButton
@@ -68,13 +76,15 @@ export function ListeningQuiz({
         trialCount={options.trials.length}
         results={quiz.results}
       />
-      <TrialPrompt
-        phase={getMark(chosenSide) ?? quiz.audioStatus}
-        word={getWordText(trial.pair, trial.side)}
-      />
-      {quiz.audioStatus === "failed" && (
-        <Button label={t("common.retry")} onPress={quiz.retryAudio} />
-      )}
+      <View style={styles.prompt}>
+        <MascotMessage
+          mood={PHASE_MOODS[phase]}
+          title={title}
+          message={t(`listening.${phase}.message`)}
+        />
+        {phase === "generating" && <Spinner />}
+        {phase === "failed" && <Button label={t("common.retry")} onPress={quiz.retryAudio} />}
+      </View>
       {quiz.hasPlaybackFailed && <PlaybackFailureNotice />}
       {quiz.hasSaveFailed && <Notice tone="danger" message={t("common.saveFailed")} />}
       <View style={styles.tiles}>
@@ -93,34 +103,8 @@ export function ListeningQuiz({
   );
 }
 
-function TrialPrompt({
-  phase,
-  word,
-}: {
-  phase: keyof typeof PHASE_MOODS;
-  word: string;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  return (
-    <View style={styles.prompt}>
-      <Mascot mood={PHASE_MOODS[phase]} width={height / 5} />
-      <AppText role="heading" variant="title" isCentered>
-        {t(`listening.${phase}.title`, { word })}
-      </AppText>
-      <AppText color="textMuted" isCentered>
-        {t(`listening.${phase}.message`)}
-      </AppText>
-      {phase === "generating" && (
-        <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.accent} />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 3, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+  prompt: { flexGrow: 3 },
   tiles: { flexGrow: 1, flexDirection: "row", gap: SPACING.md },
   actions: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   next: { flex: 1 },

@@ -4,7 +4,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Sheet } from "@/src/lib/components/sheet";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useModelStatus } from "@/src/lib/hooks/use-model-status";
+import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
 
 /** Not a dialog: iOS cannot present one while the re-download's confirmation is still closing. */
 export function CellularSheet(): ReactNode {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Bar } from "react-native-progress";
 import { AppText } from "@/src/lib/components/app-text";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useModelStatus } from "@/src/lib/hooks/use-model-status";
+import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
 import { RADIUS, SPACING } from "@/src/lib/theme";
 
 /** The estimate is rounded up to this step, so that it does not flicker. */

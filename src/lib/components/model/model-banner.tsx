@@ -6,7 +6,7 @@ import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useModelStatus } from "@/src/lib/hooks/use-model-status";
+import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
 import { SPACING, TONE_COLORS } from "@/src/lib/theme";
 import { DownloadProgress } from "./download-progress";
 

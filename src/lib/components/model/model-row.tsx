@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/src/lib/components/confirm-dialog";
 import { ListRow } from "@/src/lib/components/list-row";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useModelStatus } from "@/src/lib/hooks/use-model-status";
+import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
 
 /** Downloads a ready model again, and otherwise leads to the download. */
 export function ModelRow(): ReactNode {

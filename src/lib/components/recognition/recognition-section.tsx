@@ -7,8 +7,8 @@ import { ListRow, SwitchRow } from "@/src/lib/components/list-row";
 import { ListSection } from "@/src/lib/components/list-section";
 import { Notice } from "@/src/lib/components/notice";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useSettings } from "@/src/lib/hooks/use-settings";
-import { getRecognitionStatus } from "@/src/lib/practice/recognition-status";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
+import { getRecognitionStatus } from "@/src/lib/practice/recognition/recognition-status";
 import { getProviderName } from "./provider-name";
 
 const OFFLINE_DETAIL_KEYS = {
@@ -29,7 +29,7 @@ export function RecognitionSection(): ReactNode {
   const hasOptions = settings.isRecognitionEnabled && support.isSupported;
 
   return (
-    <ListSection title={t("settings.recognition")}>
+    <ListSection title={t("recognition.title")}>
       <SwitchRow
         icon="microphone-message"
         title={t("recognition.title")}

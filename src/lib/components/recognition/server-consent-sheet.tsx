@@ -11,11 +11,14 @@ import { useServices } from "@/src/lib/contexts/services-context";
 import { getProviderName } from "./provider-name";
 
 /** Opens the first time an attempt needs server recognition. Dismissing it declines. */
-export function ServerConsentSheet(): ReactNode {
+export function ServerConsentSheet({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation();
   const { recognition } = useServices();
   const isFocused = useIsFocused();
-  const isAwaited = useStore(recognition.store, (state) => state.checkAwaitingConsent !== null);
+  const isAwaited = useStore(
+    recognition.store,
+    (state) => state.checkAwaitingConsent?.sessionId === sessionId,
+  );
   const { mutate: setConsent, isError } = useMutation({ mutationFn: recognition.setServerConsent });
   const declineConsent = (): void => setConsent(false);
   return (

@@ -5,7 +5,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Icon, type IconName } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import type { Comparison } from "@/src/lib/hooks/use-comparison";
+import type { Comparison } from "@/src/lib/hooks/audio/use-comparison";
 import { RADIUS, SPACING, type ColorName } from "@/src/lib/theme";
 
 /** The controls do not scroll, so large text must leave room for the content above them. */

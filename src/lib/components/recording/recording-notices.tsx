@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
+import { ManageAudioButton } from "@/src/lib/components/audio-storage/manage-audio-button";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
 import { Notice } from "@/src/lib/components/notice";
-import { useTheme } from "@/src/lib/contexts/theme-context";
-import type { ClipState } from "@/src/lib/hooks/use-clip";
-import type { Attempt } from "@/src/lib/practice/attempts";
-import type { RecorderStatus } from "@/src/lib/practice/recorder";
+import { Spinner } from "@/src/lib/components/spinner";
+import type { ClipState } from "@/src/lib/hooks/audio/use-clip";
+import type { Attempt } from "@/src/lib/practice/recording/attempts";
+import { isRecordingProblem, type RecorderStatus } from "@/src/lib/practice/recording/recorder";
 
 /** The no-sound card, and the cards of the other recordings that left nothing to show. */
 export function RecordingProblemCard(props: {
@@ -17,7 +18,7 @@ export function RecordingProblemCard(props: {
 }): ReactNode {
   const { t } = useTranslation();
   const { status } = props;
-  if (status !== "no_sound" && status !== "interrupted" && status !== "failed") return null;
+  if (!isRecordingProblem(status)) return null;
   return (
     <Notice
       tone="warning"
@@ -46,6 +47,7 @@ export function AttemptNotices({ attempt }: { attempt: Attempt }): ReactNode {
       {retrySave && (
         <Notice tone="danger" message={t("common.saveFailed")}>
           <Button label={t("recording.saveAgain")} onPress={retrySave} />
+          <ManageAudioButton />
         </Notice>
       )}
     </>
@@ -55,7 +57,6 @@ export function AttemptNotices({ attempt }: { attempt: Attempt }): ReactNode {
 /** Shown only while the native audio is missing. */
 export function ClipNotice({ clip }: { clip: ClipState }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (clip.status === "ready") return null;
   if (clip.status === "failed") {
     return (
@@ -70,7 +71,7 @@ export function ClipNotice({ clip }: { clip: ClipState }): ReactNode {
   }
   return (
     <Card style={styles.progress}>
-      <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.accent} />
+      <Spinner />
       <AppText color="textMuted" style={styles.progressText}>
         {t("listening.generating.title")}
       </AppText>

@@ -2,7 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/lib/components/icon-button";
-import { isRecorderActive, type Recorder, type RecorderStatus } from "@/src/lib/practice/recorder";
+import {
+  isRecorderActive,
+  type Recorder,
+  type RecorderStatus,
+} from "@/src/lib/practice/recording/recorder";
 import { SPACING } from "@/src/lib/theme";
 import { PermissionSheet } from "./permission-sheet";
 import { RecordingStatus } from "./recording-status";

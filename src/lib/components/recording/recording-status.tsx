@@ -5,8 +5,8 @@ import { useStore } from "zustand";
 import { AppText } from "@/src/lib/components/app-text";
 import { Icon, type IconName } from "@/src/lib/components/icon";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { MAX_RECORDING_SECONDS } from "@/src/lib/practice/capture-speech";
-import type { Recorder, RecorderStatus } from "@/src/lib/practice/recorder";
+import { MAX_RECORDING_SECONDS } from "@/src/lib/practice/recording/capture-speech";
+import type { Recorder, RecorderStatus } from "@/src/lib/practice/recording/recorder";
 import { RADIUS, SPACING, type ColorName } from "@/src/lib/theme";
 import { MAX_CONTROL_FONT_SCALE } from "./control-button";
 

@@ -4,9 +4,9 @@ import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-nati
 import Svg from "react-native-svg";
 import { clamp } from "@/src/lib/analysis/math";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import type { Recorder } from "@/src/lib/practice/recorder";
+import type { Recorder } from "@/src/lib/practice/recording/recorder";
 import type { ColorName } from "@/src/lib/theme";
-import { AnimatedPath } from "./animated-path";
+import { AnimatedPath } from "@/src/lib/components/animated-path";
 
 /** One bar covers five levels of 10 ms. */
 const LEVELS_PER_BAR = 5;

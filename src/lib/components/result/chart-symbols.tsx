@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Svg, { G, Path } from "react-native-svg";
 import { Icon } from "@/src/lib/components/icon";
-import { Legend } from "@/src/lib/components/sentence/legend";
+import { Legend } from "@/src/lib/components/legend";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import { PAUSE_MARK_WIDTH, type PauseMark } from "./chart-layout";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useStoredData } from "@/src/lib/hooks/use-stored-data";
-import { isSaving, type Attempt } from "@/src/lib/practice/attempts";
+import { isSaving, type Attempt } from "@/src/lib/practice/recording/attempts";
 import { DetailRow } from "./detail-row";
 
 const MARK_STYLES = {

@@ -9,7 +9,7 @@ import Animated, {
 import type { TimeSpan } from "@/src/lib/analysis/pcm";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { POSITION_INTERVAL_MS } from "@/src/lib/practice/playback";
+import { POSITION_INTERVAL_MS } from "@/src/lib/practice/playback/playback";
 import type { ColorName } from "@/src/lib/theme";
 import { convertTimeToX, type ChartCell } from "./chart-layout";
 

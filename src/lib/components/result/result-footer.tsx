@@ -6,9 +6,10 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { MAX_CONTROL_FONT_SCALE } from "@/src/lib/components/recording/control-button";
 import { StoppedLabel } from "@/src/lib/components/recording/recording-status";
-import { SourceToggle } from "@/src/lib/components/recording/source-toggle";
+import { SourceToggle } from "@/src/lib/components/playback/source-toggle";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import type { Result } from "@/src/lib/hooks/use-result";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import type { Result } from "@/src/lib/hooks/practice/use-result";
 import { SPACING } from "@/src/lib/theme";
 
 /** Long enough to be read, and shorter than a glance at the scores. */
@@ -19,9 +20,12 @@ export function ResultFooter({ result }: { result: Result }): ReactNode {
   const { comparison, rendition, isReading } = result;
   const isFallbackSelected =
     rendition?.status === "failed" && comparison.selectedSource === "ownVoice";
+  const fallbackWarning = isFallbackSelected ? t("result.conversionFailed") : null;
+  const warning = comparison.hasFailed ? t("playback.failed") : fallbackWarning;
+  useAnnouncement(warning);
   return (
     <>
-      {(comparison.hasFailed || isFallbackSelected) && (
+      {warning !== null && (
         <AppText
           role="alert"
           variant="caption"
@@ -29,7 +33,7 @@ export function ResultFooter({ result }: { result: Result }): ReactNode {
           isCentered
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
-          {t(comparison.hasFailed ? "playback.failed" : "result.conversionFailed")}
+          {warning}
         </AppText>
       )}
       <SourceToggle

@@ -9,8 +9,8 @@ import { AttemptNotices } from "@/src/lib/components/recording/recording-notices
 import { Screen } from "@/src/lib/components/screen";
 import { SentenceCard } from "@/src/lib/components/sentence/sentence-card";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
-import { useResult } from "@/src/lib/hooks/use-result";
-import type { Attempt } from "@/src/lib/practice/attempts";
+import { useResult } from "@/src/lib/hooks/practice/use-result";
+import type { Attempt } from "@/src/lib/practice/recording/attempts";
 import { PitchChart } from "./pitch-chart";
 import { ResultFooter } from "./result-footer";
 import { ScoreCard } from "./score-card";
@@ -25,9 +25,10 @@ export function ResultView({ attempt }: { attempt: Attempt }): ReactNode {
   const tipCard = feedback && <TipCard tip={feedback.tip} sentence={sentence} />;
   return (
     <Screen header={<PracticeHeader step="result" />} footer={<ResultFooter result={result} />}>
+      <AttemptNotices attempt={attempt} />
       {!result.isReading && tipCard}
       <ScoreCard attempt={attempt} />
-      <AttemptNotices attempt={attempt} />
+      <QuotaPrompt />
       {feedback && result.isReading ? (
         <>
           {tipCard}
@@ -44,8 +45,7 @@ export function ResultView({ attempt }: { attempt: Attempt }): ReactNode {
           onPress={() => router.navigate(`/practice/${plan.dateKey}/done`)}
         />
       )}
-      <QuotaPrompt />
-      <ServerConsentSheet />
+      {attempt.session && <ServerConsentSheet sessionId={attempt.session.id} />}
     </Screen>
   );
 }

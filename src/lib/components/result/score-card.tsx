@@ -5,7 +5,7 @@ import { Card } from "@/src/lib/components/card";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import { SCORE_NAMES } from "@/src/lib/data/records";
-import type { Attempt } from "@/src/lib/practice/attempts";
+import type { Attempt } from "@/src/lib/practice/recording/attempts";
 import { MIN_TARGET_SIZE, SPACING } from "@/src/lib/theme";
 import { DetailRow } from "./detail-row";
 import { MatchMark } from "./match-mark";

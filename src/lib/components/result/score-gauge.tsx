@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Scores } from "@/src/lib/analysis/types";
 import { AppText } from "@/src/lib/components/app-text";
-import { ProgressRing } from "@/src/lib/components/recording/progress-ring";
-import type { Feedback } from "@/src/lib/practice/feedback";
+import { ProgressRing } from "@/src/lib/components/progress-ring";
+import type { Feedback } from "@/src/lib/practice/recording/feedback";
 import { SPACING } from "@/src/lib/theme";
 
 /** Three gauges fit side by side on a 320-point screen. */

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/lib/components/notice";
 import type { Sentence } from "@/src/lib/content/types";
-import type { WordedTip } from "@/src/lib/practice/feedback";
+import type { WordedTip } from "@/src/lib/practice/recording/feedback";
 import { stripPunctuation } from "@/src/lib/practice/sentence-words";
 
 export function TipCard({ tip, sentence }: { tip: WordedTip; sentence: Sentence }): ReactNode {

@@ -1,27 +1,24 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
 import { Mascot } from "@/src/lib/components/mascot";
 import type { Sentence } from "@/src/lib/content/types";
-import { usePlayingWordIndex, type Comparison } from "@/src/lib/hooks/use-comparison";
+import { usePlayingWordIndex, type Comparison } from "@/src/lib/hooks/audio/use-comparison";
+import { useTallScreen } from "@/src/lib/hooks/use-tall-screen";
 import { listPhrases } from "@/src/lib/practice/sentence-words";
 import { SPACING } from "@/src/lib/theme";
-import { Legend } from "./legend";
+import { Legend } from "@/src/lib/components/legend";
 import { ENDING_ICONS, MarkedPhrase, STRESS_MARK_SIZE } from "./marked-phrase";
-
-/** On a shorter screen, in points, the sentence needs the whole card. */
-const MIN_TALL_SCREEN_HEIGHT = 760;
 
 type Props = { sentence: Sentence; comparison: Comparison; canPlay: boolean };
 
 export function SentenceCard({ sentence, comparison, canPlay }: Props): ReactNode {
   const { t } = useTranslation();
   const playingWordIndex = usePlayingWordIndex(comparison);
-  const { height, fontScale } = useWindowDimensions();
-  const isTallScreen = height / fontScale >= MIN_TALL_SCREEN_HEIGHT;
+  const isTallScreen = useTallScreen();
   const phrases = listPhrases(sentence.words);
   const endings =
     phrases.length > 1 ? (["pause", sentence.finalTone] as const) : [sentence.finalTone];

@@ -4,7 +4,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { SectionTitle } from "@/src/lib/components/list-section";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
-import { usePreferences } from "@/src/lib/hooks/use-preferences";
+import { usePreferences } from "@/src/lib/hooks/settings/use-preferences";
 
 const THEMES = ["system", "light", "dark"] as const;
 const LANGUAGES = ["system", "ko", "en"] as const;

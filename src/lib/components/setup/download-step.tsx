@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
-import { navigateBack, StackHeader } from "@/src/lib/components/headers";
+import { StackHeader } from "@/src/lib/components/headers";
+import { navigateBack } from "@/src/lib/components/navigation";
 import { Mascot, type MascotMood } from "@/src/lib/components/mascot";
 import { CellularSheet } from "@/src/lib/components/model/cellular-sheet";
 import { DownloadProgress } from "@/src/lib/components/model/download-progress";
@@ -12,7 +13,8 @@ import { ModelAdvice } from "@/src/lib/components/model/model-advice";
 import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useModelStatus } from "@/src/lib/hooks/use-model-status";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
 import { SPACING } from "@/src/lib/theme";
 import type { ModelDownloadState } from "@/src/lib/voice/download/download-state";
 
@@ -27,13 +29,15 @@ const MASCOT_MOODS: Record<ModelDownloadState["status"], MascotMood> = {
 export function DownloadStep(): ReactNode {
   const { t } = useTranslation();
   const { status, progress, title, message } = useModelStatus();
+  // The notice announces a failure.
+  useAnnouncement(status === "failed" ? null : title);
   return (
     <Screen header={<StackHeader title={t("model.title")} />} footer={<DownloadActions />}>
       <View style={styles.status}>
         <View style={styles.mascot}>
           <Mascot mood={MASCOT_MOODS[status]} />
         </View>
-        <AppText role="heading" aria-live="polite" variant="title" isCentered>
+        <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
         {status === "failed" ? (

@@ -6,7 +6,8 @@ import { Card } from "@/src/lib/components/card";
 import { PairWordText } from "@/src/lib/components/pair-word-text";
 import { getWordText, PAIR_SIDES } from "@/src/lib/content/catalog";
 import type { Pair, PairSide, Sound } from "@/src/lib/content/types";
-import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
+import type { WordPlayer } from "@/src/lib/hooks/audio/use-word-player";
+import { getWordSoundId } from "@/src/lib/practice/word-sound";
 import { SPACING } from "@/src/lib/theme";
 import type { Utterance } from "@/src/lib/voice/synth";
 import { MouthFigure } from "./mouth/mouth-figure";
@@ -55,7 +56,7 @@ function useContrastNote(pair: Pair, sounds: Sound[]): string | null {
   if (pair.contrastId === "r-l-final") return t("sounds.notes.finalL");
   if (sounds.length > 1) return null;
 
-  const isWordALonger = pair.words.A.ipa.length > pair.words.B.ipa.length;
+  const isWordALonger = getWordSoundId(pair, "A") !== null;
   return t("sounds.notes.extraSound", {
     longerWord: isWordALonger ? pair.wordA : pair.wordB,
     shorterWord: isWordALonger ? pair.wordB : pair.wordA,

@@ -5,7 +5,7 @@ import { Button } from "@/src/lib/components/button";
 import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
+import type { WordPlayer } from "@/src/lib/hooks/audio/use-word-player";
 import { RADIUS } from "@/src/lib/theme";
 import type { Utterance } from "@/src/lib/voice/synth";
 import { WordPlayerNotice } from "./word-player-notice";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ListSection } from "@/src/lib/components/list-section";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
 import { useServices } from "@/src/lib/contexts/services-context";
-import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
+import type { WordPlayer } from "@/src/lib/hooks/audio/use-word-player";
 import { SoundRow } from "./sound-summary";
 
 const FILTERS = ["all", "absentInKorean"] as const;

@@ -18,7 +18,7 @@ export function SoundPairs({ soundId }: { soundId: string }): ReactNode {
           key={pair.id}
           title={formatPair(pair)}
           detail={`${t("common.day", { dayNumber: pair.order })} · ${pair.words.A.meaning} / ${pair.words.B.meaning}`}
-          onPress={() => router.push(`/compare/${pair.id}`)}
+          onPress={() => router.navigate(`/compare/${pair.id}`)}
         />
       ))}
     </ListSection>

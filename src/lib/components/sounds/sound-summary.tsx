@@ -7,8 +7,8 @@ import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import type { Sound } from "@/src/lib/content/types";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useSoundTip } from "@/src/lib/hooks/use-sound-tip";
-import type { WordPlayer } from "@/src/lib/hooks/use-word-player";
+import { useSoundTip } from "@/src/lib/hooks/use-content-text";
+import type { WordPlayer } from "@/src/lib/hooks/audio/use-word-player";
 import { MIN_TARGET_SIZE, RADIUS, SPACING, TONE_COLORS } from "@/src/lib/theme";
 import { PlayWordButton } from "./play-buttons";
 
@@ -58,7 +58,7 @@ export function SoundRow({ sound, player }: { sound: Sound; player: WordPlayer }
     <View>
       <Touchable
         accessibilityLabel={labelParts.filter(Boolean).join(", ")}
-        onPress={() => router.push(`/sound/${sound.id}`)}
+        onPress={() => router.navigate(`/sound/${sound.id}`)}
         style={styles.row}
       >
         <SoundSummary sound={sound} hasChevron />

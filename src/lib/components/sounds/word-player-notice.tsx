@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/src/lib/components/button";
 import { Notice } from "@/src/lib/components/notice";
-import { PlaybackFailureNotice } from "@/src/lib/components/recording/playback-failure-notice";
-import type { WordPlayerFailure } from "@/src/lib/hooks/use-word-player";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
+import type { WordPlayerFailure } from "@/src/lib/hooks/audio/use-word-player";
 
 export function WordPlayerNotice({ failure }: { failure: WordPlayerFailure }): ReactNode {
   const { t } = useTranslation();
@@ -12,11 +12,11 @@ export function WordPlayerNotice({ failure }: { failure: WordPlayerFailure }): R
     case "model_missing":
       return (
         <Notice icon="download" message={t("sounds.modelMissing")}>
-          <Button label={t("sounds.openSetup")} onPress={() => router.push("/setup")} />
+          <Button label={t("sounds.openSetup")} onPress={() => router.navigate("/setup")} />
         </Notice>
       );
     case "generation_failed":
-      return <Notice tone="danger" message={t("sounds.generationFailed")} />;
+      return <Notice tone="danger" message={t("playback.generationFailed")} />;
     case "playback_failed":
       return <PlaybackFailureNotice />;
   }

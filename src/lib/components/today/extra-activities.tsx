@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "@/src/lib/components/list-row";
 import { ListSection } from "@/src/lib/components/list-section";
-import { useModelReady } from "@/src/lib/hooks/use-model-ready";
+import { useModelReady } from "@/src/lib/hooks/audio/use-model-ready";
 import type { TodayOverview } from "@/src/lib/practice/today-overview";
 
 /** What Today offers besides the day's pair. */

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Mascot } from "@/src/lib/components/mascot";
-import { useSettings } from "@/src/lib/hooks/use-settings";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import type { DayPlan } from "@/src/lib/data/records";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { SPACING } from "@/src/lib/theme";

@@ -9,14 +9,14 @@ import { PAIR_SIDES } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { DayPlan } from "@/src/lib/data/records";
-import { useLanguage } from "@/src/lib/hooks/use-language";
+import { useContrastFormat } from "@/src/lib/hooks/use-content-text";
 import { RADIUS, SPACING } from "@/src/lib/theme";
 
 export function PairCard({ plan }: { plan: DayPlan }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { catalog } = useServices();
-  const language = useLanguage();
+  const formatContrast = useContrastFormat();
   const pair = catalog.getPair(plan.pairId);
   const sentence = catalog.getSentence(plan.pairId);
   const contrast = catalog.getContrast(pair.contrastId);
@@ -29,7 +29,7 @@ export function PairCard({ plan }: { plan: DayPlan }): ReactNode {
           tone={plan.completed ? "success" : "accent"}
         />
         <AppText variant="label" color="textMuted">
-          {language === "ko" ? contrast.labelKo : contrast.label}
+          {formatContrast(contrast)}
         </AppText>
       </View>
       <View style={styles.words}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
-import type { Streak } from "@/src/lib/data/streak";
+import type { Streak } from "@/src/lib/data/progress/streak";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { useTodayKey } from "@/src/lib/hooks/use-today-key";
 import { SPACING } from "@/src/lib/theme";

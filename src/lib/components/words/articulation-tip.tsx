@@ -8,7 +8,8 @@ import { MouthDiagram } from "@/src/lib/components/sounds/mouth/mouth-diagram";
 import { getWordText } from "@/src/lib/content/catalog";
 import type { Pair, PairSide } from "@/src/lib/content/types";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useSoundTip } from "@/src/lib/hooks/use-sound-tip";
+import { useSoundTip } from "@/src/lib/hooks/use-content-text";
+import { getWordSoundId } from "@/src/lib/practice/word-sound";
 import { SPACING } from "@/src/lib/theme";
 
 /** The height of all else on Word Practice, in points. The diagram gets what is left of the screen. */
@@ -24,10 +25,10 @@ export function ArticulationTip({ pair, side }: { pair: Pair; side: PairSide }):
     useWindowDimensions().height - OTHER_CONTENT_HEIGHT,
     MAX_DIAGRAM_SIZE,
   );
-  const sound = catalog.getSound(pair.soundIds[side === "A" ? 0 : pair.soundIds.length - 1]);
+  const soundId = getWordSoundId(pair, side);
+  const sound = catalog.getSound(soundId ?? pair.soundIds[0]);
   const tip = useSoundTip(sound);
-  const partner = pair.words[side === "A" ? "B" : "A"];
-  const hasSound = pair.soundIds.length > 1 || pair.words[side].ipa.length > partner.ipa.length;
+  const hasSound = soundId !== null;
   return (
     <Card style={styles.card}>
       {hasSound && diagramSize >= MIN_DIAGRAM_SIZE && (

@@ -8,7 +8,7 @@ import { Touchable } from "@/src/lib/components/touchable";
 import { getWordText, PAIR_SIDES } from "@/src/lib/content/catalog";
 import type { Pair, PairSide } from "@/src/lib/content/types";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useAttempt } from "@/src/lib/hooks/use-attempt";
+import { useAttempt } from "@/src/lib/hooks/practice/use-attempt";
 import { SPACING } from "@/src/lib/theme";
 
 type Props = { pair: Pair; selectedSide: PairSide; onSelect: (side: PairSide) => void };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { AppText } from "@/src/lib/components/app-text";
+import { Legend } from "@/src/lib/components/legend";
 import type { Sound } from "@/src/lib/content/types";
 import { SPACING } from "@/src/lib/theme";
 import { getArticulation, type Articulation } from "./articulations";
@@ -42,18 +43,16 @@ export function MouthFigure({ sounds }: { sounds: Sound[] }): ReactNode {
           </View>
         ))}
       </View>
-      <View aria-hidden style={styles.legend}>
-        {[...legendKeys].map((key) => (
-          <View key={key} style={styles.legendEntry}>
+      <Legend
+        entries={[...legendKeys].map((key) => ({
+          label: t(`sounds.diagram.${key}`),
+          symbol: (
             <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE} viewBox={SYMBOL_VIEW_BOX}>
               {LEGEND_SYMBOLS[key]}
             </Svg>
-            <AppText variant="caption" color="textMuted" style={styles.legendText}>
-              {t(`sounds.diagram.${key}`)}
-            </AppText>
-          </View>
-        ))}
-      </View>
+          ),
+        }))}
+      />
     </>
   );
 }
@@ -69,13 +68,4 @@ function listLegendKeys({ manner, endPosture, place, isVoiced }: Articulation): 
 const styles = StyleSheet.create({
   diagrams: { flexDirection: "row", justifyContent: "center", gap: SPACING.sm },
   diagram: { flex: 1, maxWidth: 300, gap: SPACING.xs },
-  legend: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    columnGap: SPACING.lg,
-    rowGap: SPACING.xs,
-  },
-  legendEntry: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  legendText: { flexShrink: 1 },
 });
