@@ -66,7 +66,7 @@ function evaluateSelfScores(readings: Reading[]): Figure {
   const distinct = [...new Map(readings.map((reading) => [reading.text, reading])).values()];
   const values = distinct.flatMap(({ nativeAudio, reference }) => {
     const measurement = measureAudio(nativeAudio, reference);
-    return SCORE_NAMES.map((name) => measurement?.scores[name] ?? []).flat();
+    return SCORE_NAMES.flatMap((name) => measurement?.scores[name] ?? []);
   });
   return {
     name: "Native audio against itself, lowest",

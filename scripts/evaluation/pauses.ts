@@ -1,13 +1,25 @@
 import type { Figure } from "@/scripts/lib/figures";
-import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import type { SentenceMeasurement } from "@/src/lib/analysis/types";
 import { readKoreanClips, readNativeClips, type Clip, type Corpus } from "./corpus";
 import { insertSilence } from "./degradations";
-import { getLabelledStartSeconds, measureAudio, measureClips, type Reading } from "./readings";
+import {
+  getLabelledStartSeconds,
+  measureAudio,
+  measureClips,
+  sampleEvenly,
+  type Reading,
+} from "./readings";
 import { createShareFigure } from "./statistics";
 
 const PAUSE_SECONDS = 0.5;
+const SAMPLE_COUNT = 200;
 
-type PausedReading = Pick<Reading, "reference"> & { audio: PcmAudio; afterWordIndex: number };
+type Boundary = { reading: Reading; seconds: number; afterWordIndex: number };
+
+type PausedReading = Pick<Reading, "reference"> & {
+  measurement: SentenceMeasurement | null;
+  afterWordIndex: number;
+};
 
 export async function evaluatePauses(corpus: Corpus): Promise<Figure[]> {
   const name = "Inserted 500 ms pauses found at the right word";
@@ -19,27 +31,29 @@ export async function evaluatePauses(corpus: Corpus): Promise<Figure[]> {
   ];
 }
 
-/**
- * Inserts one pause into each reading, at a word boundary of the corpus's labels that changes from
- * reading to reading. A boundary within one word of a marked break is left out: it is no fault.
- */
-export function insertPauses(readings: Reading[]): PausedReading[] {
-  return readings.flatMap((reading, readingIndex) => {
-    const { words } = reading.reference.sentence;
-    const boundaries = getLabelledStartSeconds(reading)
-      .slice(1)
-      .map((seconds, afterWordIndex) => ({ seconds, afterWordIndex }))
-      .filter((_, index) => ![-1, 0, 1].some((offset) => words[index + offset]?.hasBreakAfter));
-    if (boundaries.length === 0) return [];
-    const { seconds, afterWordIndex } = boundaries[readingIndex % boundaries.length];
-    const audio = insertSilence(reading.audio, seconds, PAUSE_SECONDS);
-    return { reference: reading.reference, audio, afterWordIndex };
-  });
+/** Inserts a pause at one word boundary at a time, and measures the result. */
+export function measureInsertedPauses(readings: Reading[]): PausedReading[] {
+  return sampleEvenly(readings.flatMap(listBoundaries), SAMPLE_COUNT).map(
+    ({ reading: { audio, reference }, seconds, afterWordIndex }) => ({
+      reference,
+      measurement: measureAudio(insertSilence(audio, seconds, PAUSE_SECONDS), reference),
+      afterWordIndex,
+    }),
+  );
+}
+
+/** Takes the corpus's own labels. A pause within one word of a marked break may be no fault. */
+function listBoundaries(reading: Reading): Boundary[] {
+  const { words } = reading.reference.sentence;
+  return getLabelledStartSeconds(reading)
+    .slice(1)
+    .map((seconds, afterWordIndex) => ({ reading, seconds, afterWordIndex }))
+    .filter((_, index) => ![-1, 0, 1].some((offset) => words[index + offset]?.hasBreakAfter));
 }
 
 async function findInsertedPauses(clips: Clip[]): Promise<boolean[]> {
-  return insertPauses(await measureClips(clips)).map(({ audio, reference, afterWordIndex }) =>
-    (measureAudio(audio, reference)?.pauses ?? []).some(
+  return measureInsertedPauses(await measureClips(clips)).map(({ measurement, afterWordIndex }) =>
+    (measurement?.pauses ?? []).some(
       (pause) =>
         pause.afterWordIndex === afterWordIndex &&
         pause.endSeconds - pause.startSeconds > PAUSE_SECONDS / 2,

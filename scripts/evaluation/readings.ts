@@ -1,5 +1,6 @@
 import { mapWithProgress } from "@/scripts/lib/command";
 import { getTextReference } from "@/scripts/lib/references";
+import { createArray } from "@/src/lib/analysis/math";
 import type { PcmAudio } from "@/src/lib/analysis/pcm";
 import { analyzeRecording } from "@/src/lib/analysis/recording-analyzer";
 import { prepareReference, type Reference } from "@/src/lib/analysis/reference";
@@ -43,8 +44,8 @@ export function getLabelledStartSeconds({ words, reference }: Reading): number[]
 
 /** Returns at most `count` items, evenly spaced. */
 export function sampleEvenly<Item>(items: Item[], count: number): Item[] {
-  const stride = Math.ceil(items.length / count);
-  return items.filter((_, index) => index % stride === 0);
+  const step = Math.max(1, items.length / count);
+  return createArray(Math.min(count, items.length), (index) => items[Math.floor(index * step)]);
 }
 
 async function prepareText(text: string): Promise<PreparedText> {

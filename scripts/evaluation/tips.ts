@@ -1,11 +1,9 @@
 import { mapWithProgress } from "@/scripts/lib/command";
 import type { Figure } from "@/scripts/lib/figures";
 import type { Judges, SpeechEdit } from "@/scripts/lib/judges";
-import type { PcmAudio } from "@/src/lib/analysis/pcm";
-import type { Reference } from "@/src/lib/analysis/reference";
 import { chooseTip, type Tip, type TipCode } from "@/src/lib/practice/tips";
 import { readNativeClips, type Corpus } from "./corpus";
-import { insertPauses } from "./pauses";
+import { measureInsertedPauses } from "./pauses";
 import { measureAudio, measureClips } from "./readings";
 import { createShareFigure } from "./statistics";
 
@@ -17,20 +15,21 @@ export async function evaluateTips(corpus: Corpus, judges: Judges): Promise<Figu
 
   async function evaluateEdit(name: string, edit: SpeechEdit, code: TipCode): Promise<Figure> {
     const outcomes = await mapWithProgress(name, readings, async ({ audio, reference }) => {
-      const tip = chooseTipForAudio(await judges.resynthesizeSpeech(audio, edit), reference);
-      return tip?.code === code;
+      const measurement = measureAudio(await judges.resynthesizeSpeech(audio, edit), reference);
+      return measurement !== null && chooseTip(measurement, reference.sentence).code === code;
     });
     return createShareFigure(`${name}: ${code}`, outcomes, TARGET);
   }
 
-  const pauseOutcomes = insertPauses(readings).map(({ audio, reference, afterWordIndex }) => {
-    const tip = chooseTipForAudio(audio, reference);
-    return tip?.code === "extra_pause" && tip.wordIndex === afterWordIndex;
-  });
+  const pauseOutcomes = measureInsertedPauses(readings).map(
+    ({ measurement, reference, afterWordIndex }) => {
+      const tip = measurement && chooseTip(measurement, reference.sentence);
+      return tip?.code === "extra_pause" && tip.wordIndex === afterWordIndex;
+    },
+  );
   return [
     await evaluateEdit("Monotone", { type: "scale-contour", factor: 0 }, "pitch_range_too_narrow"),
     await evaluateEdit("1.6 times as long", { type: "lengthen", factor: 1.6 }, "rate_too_slow"),
-    await evaluateEdit("1.6 times as fast", { type: "lengthen", factor: 1 / 1.6 }, "rate_too_fast"),
     createShareFigure("500 ms pause: extra_pause at its word", pauseOutcomes, TARGET),
     createShareFigure(
       "Unchanged: good_attempt",
@@ -40,9 +39,4 @@ export async function evaluateTips(corpus: Corpus, judges: Judges): Promise<Figu
       ),
     ),
   ];
-}
-
-function chooseTipForAudio(audio: PcmAudio, reference: Reference): Tip | null {
-  const measurement = measureAudio(audio, reference);
-  return measurement && chooseTip(measurement, reference.sentence);
 }

@@ -1,11 +1,13 @@
 import { CONTOUR_STEP_SECONDS, type ReferenceProsody } from "@/src/lib/content/types";
 import { convertPitchToContour, interpolateContour, smoothValues, type Contour } from "./contour";
 import { FRAMES_PER_SECOND } from "./frames";
-import { computeRamp } from "./math";
+import { computeRamp, createArray } from "./math";
 import { runTimeSlicedLoop } from "./time-slicing";
 
 /** One reading gives way to another over 300 ms. */
 const CROSSFADE_FRAMES = 30;
+/** People reach their pitch peaks about 40 ms later in the syllable than the model predicts. */
+const PEAK_DELAY_FRAMES = 4;
 
 /**
  * Returns every melody that counts as right, the native audio's own first. English combines the
@@ -15,16 +17,10 @@ export async function createAcceptedContours(
   nativeContour: Contour,
   { pitchContoursHz }: ReferenceProsody,
 ): Promise<number[][]> {
-  const framesPerStep = Math.round(CONTOUR_STEP_SECONDS * FRAMES_PER_SECOND);
-  const otherContours = pitchContoursHz
-    .slice(1)
-    .map(convertPitchToContour)
-    .map((steps) =>
-      nativeContour.map((_, frame) =>
-        frame % framesPerStep === 0 ? (steps[frame / framesPerStep] ?? null) : null,
-      ),
-    );
-  const contours = [nativeContour, ...otherContours];
+  const contours = [
+    nativeContour,
+    ...pitchContoursHz.slice(1).map((pitchHz) => expandContour(pitchHz, nativeContour.length)),
+  ];
   const readings: number[][] = [];
   await runTimeSlicedLoop(contours.length, (index) => {
     readings.push(smoothValues(interpolateContour(contours[index])));
@@ -43,4 +39,14 @@ export async function createAcceptedContours(
     }
   });
   return accepted;
+}
+
+/** Puts the values of one of the pack's contours on their frames. The frames between are null. */
+function expandContour(pitchHz: number[], frameCount: number): Contour {
+  const contour: Contour = createArray(frameCount, () => null);
+  convertPitchToContour(pitchHz).forEach((semitones, step) => {
+    const frame = PEAK_DELAY_FRAMES + Math.round(step * CONTOUR_STEP_SECONDS * FRAMES_PER_SECOND);
+    if (frame < frameCount) contour[frame] = semitones;
+  });
+  return contour;
 }

@@ -26,7 +26,8 @@ const BAND_RADIUS_BLOCKS = 3;
 const BAND_RADIUS_STATES = 16;
 /** A learner may say any part this many times as fast as the reference. */
 const MAX_LOCAL_SPEED = 3;
-const GAP_ENTRY_COST = 1.5;
+/** Opening a gap between two words costs as much as one frame in an unrelated sound. */
+const GAP_ENTRY_COST = 1;
 /** Across men, women and children, formants rise with about the fourth root of the pitch. */
 const WARP_EXPONENT = 0.25;
 const MAX_WARP = 1.16;

@@ -2,8 +2,8 @@ import type { FrameRange } from "./frames";
 
 /** Costs are in the unit of the cosine distance between two frames. */
 const STAY_COST = 0.1;
-/** Grows with the square of the states skipped, so that squeezing a whole word away is dear. */
-const SKIP_COST = 0.17;
+/** Grows with the square of the states skipped, so that no word is squeezed away. */
+const SKIP_COST = 0.2;
 
 /** A stretch of the reference or, if `vector` is null, the optional gap before word `wordIndex`. */
 export type AlignmentState = {

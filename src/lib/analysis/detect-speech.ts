@@ -2,7 +2,7 @@ import type { FrameFeatures } from "./frame-features";
 import { findRuns, mergeRanges, selectFrames, type FrameRange } from "./frames";
 import { averageLevels, measureLevelRange } from "./levels";
 import { convertPitchPathToHz, findPitchPath } from "./track-pitch";
-import { findStableRuns, selectVowels } from "./vowels";
+import { findStableRuns, selectVowels, type Vowels } from "./vowels";
 
 /** Consonants are the active frames within 200 ms of a vowel. */
 const CONSONANT_REACH_FRAMES = 20;
@@ -30,31 +30,37 @@ export type DetectedSpeech = {
 export function detectSpeech({ levelsDbfs, periodicity }: FrameFeatures): DetectedSpeech {
   const { noiseDbfs, peakDbfs } = measureLevelRange(levelsDbfs);
   const activeDbfs = Math.max(noiseDbfs + ACTIVE_NOISE_MARGIN_DB, peakDbfs - ACTIVE_RANGE_DB);
-  const isActive = (frame: number): boolean => levelsDbfs[frame] > activeDbfs;
   const pitchPath = findPitchPath(periodicity);
-  const stableRuns = findStableRuns(pitchPath, levelsDbfs);
-  const { ranges: vowelRanges, reducedRanges } = selectVowels(stableRuns, noiseDbfs);
+  const vowels = selectVowels(findStableRuns(pitchPath, levelsDbfs), noiseDbfs);
+  const speechRanges = findSpeechRanges(levelsDbfs, vowels, activeDbfs, peakDbfs);
+  return {
+    pitchHz: convertPitchPathToHz(pitchPath),
+    vowelRanges: vowels.ranges,
+    speechRanges,
+    activeRanges: findRuns(levelsDbfs.length, (frame) => levelsDbfs[frame] > activeDbfs),
+    speechDbfs: averageLevels(selectFrames(levelsDbfs, speechRanges)),
+    noiseDbfs,
+    peakDbfs,
+  };
+}
+
+function findSpeechRanges(
+  levelsDbfs: number[],
+  vowels: Vowels,
+  activeDbfs: number,
+  peakDbfs: number,
+): FrameRange[] {
   const isNearVowel = new Uint8Array(levelsDbfs.length);
-  for (const { start, end } of [...vowelRanges, ...reducedRanges]) {
+  for (const { start, end } of [...vowels.ranges, ...vowels.reducedRanges]) {
     isNearVowel.fill(1, Math.max(0, start - CONSONANT_REACH_FRAMES), end + CONSONANT_REACH_FRAMES);
   }
   // Creak has no stable pitch, so a loud sound that continues a vowel counts in full.
   const loudDbfs = (peakDbfs + activeDbfs) / 2;
   for (const run of findRuns(levelsDbfs.length, (frame) => levelsDbfs[frame] > loudDbfs)) {
-    const hasVowel = vowelRanges.some(({ start, end }) => start < run.end && end > run.start);
+    const hasVowel = vowels.ranges.some(({ start, end }) => start < run.end && end > run.start);
     if (hasVowel) isNearVowel.fill(1, run.start, run.end);
   }
-  const speechRanges = mergeRanges(
-    findRuns(levelsDbfs.length, (frame) => isNearVowel[frame] === 1 && isActive(frame)),
-    MAX_GAP_FRAMES,
-  );
-  return {
-    pitchHz: convertPitchPathToHz(pitchPath),
-    vowelRanges,
-    speechRanges,
-    activeRanges: findRuns(levelsDbfs.length, isActive),
-    speechDbfs: averageLevels(selectFrames(levelsDbfs, speechRanges)),
-    noiseDbfs,
-    peakDbfs,
-  };
+  const isSpeech = (frame: number): boolean =>
+    isNearVowel[frame] === 1 && levelsDbfs[frame] > activeDbfs;
+  return mergeRanges(findRuns(levelsDbfs.length, isSpeech), MAX_GAP_FRAMES);
 }

@@ -5,8 +5,6 @@ import { createResampler, type Resampler } from "./resample";
 
 /** Below the lowest voice. Removes a DC offset and most of the rumble of a handled phone. */
 const HIGHPASS_HZ = 60;
-/** Flat to 6 kHz, and short enough to resample a 48 kHz buffer well within a frame. */
-const FILTER_RADIUS = 7;
 /** Float audio may exceed full scale. A sample beyond this magnitude is corrupt. */
 const MAX_VALID_SAMPLE = 16;
 
@@ -29,7 +27,7 @@ export function createInputConditioner(): InputConditioner {
     const chunks = stream?.sampleRate === sampleRate ? [] : [flushSamples()];
     stream ??= {
       sampleRate,
-      resampler: createResampler(sampleRate, ANALYSIS_SAMPLE_RATE, FILTER_RADIUS),
+      resampler: createResampler(sampleRate, ANALYSIS_SAMPLE_RATE),
       highpass: createButterworthFilter("highpass", HIGHPASS_HZ, sampleRate),
     };
     chunks.push(stream.resampler.resampleChunk(stream.highpass(zeroCorruptSamples(samples))));

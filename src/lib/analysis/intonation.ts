@@ -17,6 +17,8 @@ const LEVEL_RAMP_DB = { zero: -14, one: -2 };
 const STRENGTH_RAMP = { zero: 0.45, one: 0.85 };
 const CREAK_RAMP_SEMITONES = { zero: -7, one: -4 };
 const REFERENCE_LEVEL_RAMP_DB = { zero: -35, one: 0 };
+/** The end of a tune carries its meaning, so the weight grows to this factor over the sentence. */
+const FINAL_WEIGHT = 2;
 /** Every voiced frame keeps a trace of weight, so that the drawn contour covers it. */
 const MIN_WEIGHT = 1e-3;
 /** A fast learner's path skips this many reference frames inside one voiced sound. */
@@ -64,7 +66,11 @@ function collectPitchSamples(
   );
   return referenceFrames.flatMap((referenceFrame, frame) => {
     if (referenceFrame === null || contour[frame] === null) return [];
-    const weight = weights[frame] * applyRamp(levelsDb[referenceFrame], REFERENCE_LEVEL_RAMP_DB);
+    const positionWeight = 1 + ((FINAL_WEIGHT - 1) * referenceFrame) / levelsDb.length;
+    const weight =
+      positionWeight *
+      weights[frame] *
+      applyRamp(levelsDb[referenceFrame], REFERENCE_LEVEL_RAMP_DB);
     return { semitones: smoothed[frame], referenceFrame, weight: Math.max(MIN_WEIGHT, weight) };
   });
 }

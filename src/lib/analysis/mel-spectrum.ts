@@ -7,10 +7,12 @@ export const BAND_COUNT = 24;
 const WINDOW_LENGTH = 400;
 const FFT_SIZE = 512;
 const LOWEST_HZ = 80;
-const HIGHEST_HZ = 7_000;
+/** Resampling filters differ above this frequency, and the scores must not. */
+const HIGHEST_HZ = 6_500;
+const BIN_HZ = ANALYSIS_SAMPLE_RATE / FFT_SIZE;
 
 export type SpectrumFrame = {
-  /** The RMS level. A full-scale sine has -3 dBFS. */
+  /** The RMS level below `HIGHEST_HZ`. A full-scale sine has -3 dBFS. */
   levelDbfs: number;
   /** The mean square of the signal in each mel band. */
   bandPowers: number[];
@@ -31,12 +33,12 @@ export function createSpectrumExtractor(onFrame: (frame: SpectrumFrame) => void)
   const fft = new FFT(FFT_SIZE);
   const windowed = createArray(FFT_SIZE, () => 0);
   const spectrum = createArray(2 * FFT_SIZE, () => 0);
-  const binPowers = createArray(FFT_SIZE / 2, () => 0);
+  const binPowers = createArray(HIGHEST_HZ / BIN_HZ + 1, () => 0);
 
   return createFramer(ANALYSIS_SAMPLE_RATE, WINDOW_LENGTH, (samples) => {
-    const power = applyWindow(samples, WINDOW, windowed);
+    applyWindow(samples, WINDOW, windowed);
     fft.realTransform(spectrum, windowed);
-    computeBinPowers(spectrum, binPowers);
+    const power = computeBinPowers(spectrum, binPowers);
     onFrame({
       levelDbfs: convertPowerToDb(power),
       bandPowers: BAND_FILTERS.map((filter) =>
@@ -63,34 +65,32 @@ export function warpSpectra(spectra: number[][], factor: number): number[][] {
   });
 }
 
-/** Returns the energy of `output`. */
-function applyWindow(samples: Float32Array, weights: number[], output: number[]): number {
+function applyWindow(samples: Float32Array, weights: number[], output: number[]): void {
   const sampleCount = samples.length;
-  let energy = 0;
-  for (let index = 0; index < sampleCount; index++) {
-    const value = samples[index] * weights[index];
-    output[index] = value;
-    energy += value * value;
-  }
-  return energy;
+  for (let index = 0; index < sampleCount; index++) output[index] = samples[index] * weights[index];
 }
 
-function computeBinPowers(spectrum: number[], output: number[]): void {
+/** Fills `output` with the one-sided power spectrum and returns its sum. */
+function computeBinPowers(spectrum: number[], output: number[]): number {
   const binCount = output.length;
+  const scale = 2 / FFT_SIZE;
+  let totalPower = 0;
   for (let bin = 0; bin < binCount; bin++) {
     const real = spectrum[2 * bin];
     const imaginary = spectrum[2 * bin + 1];
-    output[bin] = real * real + imaginary * imaginary;
+    const power = scale * (real * real + imaginary * imaginary);
+    output[bin] = power;
+    totalPower += power;
   }
+  return totalPower;
 }
 
 function createBandFilter(band: number): { firstBin: number; weights: number[] } {
-  const binHz = ANALYSIS_SAMPLE_RATE / FFT_SIZE;
-  const firstBin = Math.ceil(convertBandToHz(band - 1) / binHz);
-  const lastBin = Math.floor(convertBandToHz(band + 1) / binHz);
+  const firstBin = Math.ceil(convertBandToHz(band - 1) / BIN_HZ);
+  const lastBin = Math.floor(convertBandToHz(band + 1) / BIN_HZ);
   const weights = createArray(lastBin - firstBin + 1, (index) => {
-    const distance = Math.abs(convertHzToBand((firstBin + index) * binHz) - band);
-    return (2 * Math.max(0, 1 - distance)) / FFT_SIZE;
+    const distance = Math.abs(convertHzToBand((firstBin + index) * BIN_HZ) - band);
+    return Math.max(0, 1 - distance);
   });
   return { firstBin, weights };
 }

@@ -8,7 +8,7 @@ import { BAND_COUNT } from "./mel-spectrum";
 /** Frames within this distance of the noise level show the noise's spectrum. */
 const NOISE_FRAME_MARGIN_DB = 4;
 /** Detail this far below a band's mean speech power tells of the room, not of the words. */
-const BAND_RANGE_DB = 25;
+const BAND_RANGE_DB = 30;
 /** A band this far below the speech level is empty, as above a Bluetooth headset's bandwidth. */
 const EMPTY_BAND_DB = 60;
 /** Adding this share of the noise's power as a constant flattens the noise's own fluctuation. */

@@ -1,4 +1,4 @@
-/** Half of a 60 Hz frame, which leaves the other half for rendering. */
+/** Half of a 60 Hz frame, which leaves time for the last call and for touch handlers. */
 const SLICE_MILLISECONDS = 8;
 
 /**
@@ -24,7 +24,7 @@ export async function runTimeSlicedLoop(
   }
 }
 
-/** Uses a timer because React Native's `setImmediate` is a microtask, which lets no frame render. */
+/** Uses a timer because React Native's `setImmediate` is a microtask, which lets no event in. */
 export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

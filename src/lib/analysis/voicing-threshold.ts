@@ -2,6 +2,7 @@ import { DIGITAL_SILENCE_DBFS, type LevelRange } from "./levels";
 import { computeMedian, computeRamp } from "./math";
 import type { PeriodicityFrame } from "./periodicity";
 
+/** A loud, steady frame is voiced if this share of its power is periodic. */
 const BASE_THRESHOLD = 0.4;
 /** The threshold rises by this much for each dB that a frame lacks. */
 const THRESHOLD_PER_DB = 0.05;

@@ -1,4 +1,4 @@
-import { countFrames, findRuns, type FrameRange } from "./frames";
+import { findRuns, type FrameRange } from "./frames";
 import { computeMedian } from "./math";
 import type { PitchPath } from "./track-pitch";
 
@@ -6,9 +6,10 @@ import type { PitchPath } from "./track-pitch";
 const MIN_VOWEL_FRAMES = 5;
 const MAX_STEP_SEMITONES = 1.2;
 const MIN_VOWEL_STRENGTH = 0.7;
+/** The thump of a tap is periodic too, but it decays faster than this throughout. */
 const MAX_DECAY_DB_PER_FRAME = 1.5;
-/** The reduced vowel of a first "the" may last only 30 ms, up to 1 s before a full vowel. */
-const MIN_REDUCED_VOWEL_FRAMES = 3;
+/** The reduced vowel of a first "the" may be stable for only 20 ms, up to 1 s before a full vowel. */
+const MIN_REDUCED_VOWEL_FRAMES = 2;
 const REDUCED_VOWEL_REACH_FRAMES = 100;
 /** The learner's vowels peak this far above the room's noise. Background talk mostly does not. */
 const VOWEL_NOISE_MARGIN_DB = 12;
@@ -58,7 +59,6 @@ export function selectVowels(runs: StableRun[], noiseDbfs: number): Vowels {
   return { ranges, reducedRanges, thresholdDbfs };
 }
 
-/** The thump of a tap is periodic too, but it decays steadily from its start. */
 function isThump({ start, end }: FrameRange, levelsDbfs: number[]): boolean {
   const drops = levelsDbfs
     .slice(start + 1, end)
