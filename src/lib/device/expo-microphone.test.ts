@@ -60,6 +60,15 @@ test.each([true, false])("reports the answer granted=%s to the dialog", async (g
   await expect(setUpMicrophone().microphone.requestPermission()).resolves.toBe(granted);
 });
 
+test.each([
+  ["android", 16_000],
+  ["ios", 48_000],
+] as const)("on %s requests %d Hz", async (platform, sampleRate) => {
+  const { microphone, onBuffer } = setUpMicrophone(platform);
+  await microphone.openStream(onBuffer);
+  expect(AudioModule.AudioStream).toHaveBeenCalledWith(expect.objectContaining({ sampleRate }));
+});
+
 test("passes on Android's samples with the rate that it substituted", async () => {
   const { microphone, emitBuffer, onBuffer } = setUpMicrophone();
   await microphone.openStream(onBuffer);

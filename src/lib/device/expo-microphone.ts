@@ -10,7 +10,13 @@ import type { ExpoAudioSession } from "./expo-audio-session";
 import type { Microphone, MicrophoneBuffer } from "./microphone";
 
 /** The rate of the analysis, so that the system does the resampling. Android may choose another. */
-const REQUESTED_SAMPLE_RATE_HZ = 16_000;
+const ANDROID_SAMPLE_RATE_HZ = 16_000;
+
+/**
+ * The hardware's own rate. iOS applies the request to the whole audio session, where a lower rate
+ * would also limit later playback, and AVAudioEngine aborts the app if it starts during the switch.
+ */
+const IOS_SAMPLE_RATE_HZ = 48_000;
 
 /**
  * iOS streams use measurement mode, which turns the input gain off. This restores the level of a
@@ -29,7 +35,7 @@ export function createExpoMicrophone(session: ExpoAudioSession): Microphone {
     async openStream(onBuffer) {
       await session.leavePlaybackMode();
       const stream = new AudioModule.AudioStream({
-        sampleRate: REQUESTED_SAMPLE_RATE_HZ,
+        sampleRate: Platform.OS === "ios" ? IOS_SAMPLE_RATE_HZ : ANDROID_SAMPLE_RATE_HZ,
         channels: 1,
         encoding: "float32",
       });
