@@ -5,7 +5,10 @@ import { supportsOnDeviceRecognition } from "@/modules/privacy";
 import { createExpoRecogniser } from "./expo-recogniser";
 import type { TranscriptionOptions } from "./recogniser";
 
-jest.mock("expo-speech-recognition", () => ({ ExpoSpeechRecognitionModule: {} }));
+jest.mock("expo-speech-recognition", () => ({
+  ExpoSpeechRecognitionModule: {},
+  SpeechRecognizerErrorAndroid: { ERROR_SERVER_DISCONNECTED: 11 },
+}));
 jest.mock("react-native", () => ({ Platform: {} }));
 jest.mock("@/modules/privacy", () => ({ supportsOnDeviceRecognition: jest.fn() }));
 
@@ -178,6 +181,14 @@ describe("on Android", () => {
 
     expect(await transcribeFile()).toEqual({ kind: "server_required" });
     expect(library.start).not.toHaveBeenCalled();
+  });
+
+  test("retries on the device after the service disconnects", async () => {
+    library.getSupportedLocales.mockResolvedValue({ installedLocales: ["en-US"] });
+    mockSessions([["error", { error: "network", code: 11 }], END], [createResult("hello"), END]);
+
+    expect(await transcribeFile({ isServerAllowed: true })).toMatchObject({ text: "hello" });
+    expect(getSessionLocations()).toEqual(["device", "device"]);
   });
 
   test("prefers Google's service for server recognition", async () => {

@@ -1,6 +1,8 @@
 import {
   ExpoSpeechRecognitionModule,
+  SpeechRecognizerErrorAndroid,
   type ExpoSpeechRecognitionErrorCode,
+  type ExpoSpeechRecognitionErrorEvent,
   type ExpoSpeechRecognitionOptions,
 } from "expo-speech-recognition";
 
@@ -44,7 +46,7 @@ export async function runRecognitionSession(
     ExpoSpeechRecognitionModule.addListener("result", ({ isFinal, results }) => {
       if (isFinal && results.length > 0) segments.push(results[0].transcript.trim());
     }),
-    ExpoSpeechRecognitionModule.addListener("error", ({ error }) => recordError(error)),
+    ExpoSpeechRecognitionModule.addListener("error", (event) => recordError(getErrorCode(event))),
     ExpoSpeechRecognitionModule.addListener("end", () => resolveEnd()),
   ];
 
@@ -57,6 +59,14 @@ export async function runRecognitionSession(
     subscriptions.forEach((subscription) => subscription.remove());
     signal?.removeEventListener("abort", handleAbort);
   }
+}
+
+/**
+ * Android disconnects a session that starts while it is still unbinding the previous recognizer,
+ * such as that of the locale query. The library calls this "network", but a retry succeeds.
+ */
+function getErrorCode({ error, code }: ExpoSpeechRecognitionErrorEvent): SessionErrorCode {
+  return code === SpeechRecognizerErrorAndroid.ERROR_SERVER_DISCONNECTED ? "busy" : error;
 }
 
 /** "no-speech" after some text is the silence at the end of the file, not a failure. */
