@@ -12,7 +12,7 @@ import { DARK_THEME, LIGHT_THEME } from "./src/lib/theme";
 /** Both stores need a higher number for each upload. */
 const BUILD_NUMBER = 1;
 
-const PLUGINS: ExpoConfig["plugins"] = [
+const PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
   ["expo-router", { sitemap: false }],
   ["expo-audio", { enableBackgroundPlayback: false, microphonePermission: en.system.microphone }],
   [
@@ -75,7 +75,8 @@ export function createAppConfig(isDevelopment: boolean): ExpoConfig {
       },
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
-    plugins: PLUGINS,
+    // Both variants would otherwise claim the URL scheme that launches the development build.
+    plugins: [...PLUGINS, ["expo-dev-client", { addGeneratedScheme: isDevelopment }]],
     // A string, because Expo does not keep null values in `extra`.
     extra: isDevelopment ? {} : { serviceUrls: JSON.stringify(readServiceUrls(process.env)) },
   };

@@ -7,6 +7,8 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.SYSTEM_ALERT_WINDOW",
   // Push messages, through expo-notifications. The reminder is a local notification.
   "com.google.android.c2dm.permission.RECEIVE",
+  // The install referrer, through expo-notifications' expo-application.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
   // Launcher badges, through expo-notifications' ShortcutBadger.
   "android.permission.READ_APP_BADGE",
   "com.anddoes.launcher.permission.UPDATE_COUNT",

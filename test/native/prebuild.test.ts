@@ -33,7 +33,7 @@ beforeAll(() => {
 
 afterAll(() => rmSync(copyDirectory, { recursive: true }));
 
-describe.each(APPS)("the $variant app", ({ directory, id, xcodeName }) => {
+describe.each(APPS)("the $variant app", ({ variant, directory, id, xcodeName }) => {
   const getAppPath = (file: string) => path.join(copyDirectory, directory, file);
   const readAppFile = (file: string) => readFileSync(getAppPath(file), "utf8");
   const runInApp = (command: string[]) =>
@@ -67,6 +67,13 @@ describe.each(APPS)("the $variant app", ({ directory, id, xcodeName }) => {
       RegExp(`PRODUCT_BUNDLE_IDENTIFIER = "?${id}"?;`),
     );
   });
+
+  test.each(["android/app/src/main/AndroidManifest.xml", `ios/${xcodeName}/Info.plist`])(
+    "%s has the development client's URL scheme only in development",
+    (file) => {
+      expect(readAppFile(file).includes("exp+sorijjak")).toBe(variant === "development");
+    },
+  );
 
   test("excludes only the private directory from Android backup and device transfer", async () => {
     const rules = { exclude: [{ $: { domain: "file", path: "private/" } }] };
