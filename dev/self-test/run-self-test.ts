@@ -27,7 +27,12 @@ export async function runSelfTest(options: SelfTestOptions): Promise<string[]> {
 
   async function runStep(name: string, step: () => Promise<string>): Promise<void> {
     const startMs = Date.now();
-    const outcome = await step().catch((error: unknown) => `FAILED: ${String(error)}`);
+    let outcome: string;
+    try {
+      outcome = await step();
+    } catch (error) {
+      outcome = `FAILED: ${String(error)}`;
+    }
     lines.push(`${name} (${Date.now() - startMs} ms): ${outcome}`);
   }
 
@@ -56,10 +61,13 @@ export async function runSelfTest(options: SelfTestOptions): Promise<string[]> {
   await runStep("Recognizer, on the device", async () => {
     await device.recogniser.requestPermission();
     const uri = await writeAudio(device, getAudio("recording"));
-    return JSON.stringify([
-      await device.recogniser.getSupport(),
-      await device.recogniser.transcribe(uri),
+    const support = await device.recogniser.getSupport();
+    // The Result also plays audio during recognition, which must not take the audio focus.
+    const [transcription, playback] = await Promise.all([
+      device.recogniser.transcribe(uri),
+      playFile(device, uri),
     ]);
+    return JSON.stringify({ support, transcription, playback });
   });
   await runStep("Own voice", async () => {
     const profile = await buildVoiceProfile([{ id: "self-test", audio: getAudio("recording") }]);
@@ -98,7 +106,11 @@ async function recordReading(
 }
 
 async function playAudio(device: DeviceServices, audio: PcmAudio): Promise<string> {
-  const player = device.audioOutput.createPlayer(await writeAudio(device, audio));
+  return playFile(device, await writeAudio(device, audio));
+}
+
+async function playFile({ audioOutput }: DeviceServices, uri: string): Promise<string> {
+  const player = audioOutput.createPlayer(uri);
   try {
     return await player.play({ startSeconds: 0, rate: 1, signal: new AbortController().signal });
   } finally {
