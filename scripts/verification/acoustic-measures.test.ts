@@ -1,7 +1,8 @@
 import { measureNuclei } from "./acoustic-measures";
 
 function createLevels(...segments: [levelDb: number, stepCount: number][]) {
-  return { vowelBandDb: segments.flatMap(([levelDb, count]) => Array(count).fill(levelDb)) };
+  const vowelBandDb = segments.flatMap(([levelDb, count]) => Array(count).fill(levelDb));
+  return { vowelBandDb, pitchHz: vowelBandDb.map(() => 200) };
 }
 
 test("counts a vowel after a final stop as a second nucleus", () => {
@@ -13,4 +14,10 @@ test.each([
   ["weak", -45, 10],
 ])("does not count a %s release", (_, levelDb, stepCount) => {
   expect(measureNuclei(createLevels([-20, 20], [-70, 8], [levelDb, stepCount]))).toEqual([0.2]);
+});
+
+test("does not count aspiration", () => {
+  const acoustics = createLevels([-20, 20], [-70, 8], [-28, 10]);
+  acoustics.pitchHz.fill(0, 20);
+  expect(measureNuclei(acoustics)).toEqual([0.2]);
 });

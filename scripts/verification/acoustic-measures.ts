@@ -25,17 +25,20 @@ export function getMaxFormantHz(voice: VoiceName): number {
   return MAX_FORMANT_HZ[getVoiceSex(voice)];
 }
 
-/** Returns the duration of each loud stretch of the vowel band: a vowel with its sonorants. */
-export function measureNuclei({ vowelBandDb }: Pick<Acoustics, "vowelBandDb">): number[] {
+/** Returns the duration of each loud, voiced stretch of the vowel band: a vowel with its sonorants. */
+export function measureNuclei({
+  vowelBandDb,
+  pitchHz,
+}: Pick<Acoustics, "vowelBandDb" | "pitchHz">): number[] {
   const thresholdDb = Math.max(...vowelBandDb) - NUCLEUS_RANGE_DB;
-  const stepCounts = [0];
-  for (const levelDb of vowelBandDb) {
-    if (levelDb >= thresholdDb) stepCounts[stepCounts.length - 1]++;
-    else stepCounts.push(0);
-  }
-  return stepCounts
-    .filter((stepCount) => stepCount >= MIN_NUCLEUS_STEP_COUNT)
-    .map((stepCount) => stepCount * STEP_SECONDS);
+  const pitchRuns: number[][] = [[]];
+  vowelBandDb.forEach((levelDb, index) => {
+    if (levelDb >= thresholdDb) pitchRuns[pitchRuns.length - 1].push(pitchHz[index]);
+    else pitchRuns.push([]);
+  });
+  return pitchRuns
+    .filter((run) => run.length >= MIN_NUCLEUS_STEP_COUNT && run.some((value) => value > 0))
+    .map((run) => run.length * STEP_SECONDS);
 }
 
 /** `span` is the steady part of the clip's first vowel. */

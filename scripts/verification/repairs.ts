@@ -8,7 +8,8 @@ const LENGTH_CONTRASTS = ["iɪ", "æɛ", "uʊ", "ɑʌ"];
 const EXAGGERATION_WEIGHTS = [-0.5, -0.9];
 
 export function getStressedVowel(phonemes: string): string {
-  return phonemes[phonemes.indexOf(PRIMARY_STRESS) + 1];
+  // English does not tell ɪ from i before ɹ, so "dear" has the vowel of "deal".
+  return phonemes.replace("ɪɹ", "iɹ")[phonemes.indexOf(PRIMARY_STRESS) + 1];
 }
 
 /** Returns 1 if the stressed vowel of `phonemes` should be the longer, -1 if the shorter, or 0. */

@@ -34,8 +34,10 @@ function getLetters(text: string): string {
 }
 
 async function getSounds(text: string): Promise<string> {
+  // An unknown word in -ie is most likely a known one in -y.
+  const spellings = spellOutText(text).map((word) => word.replace(/ie$/, "y"));
   // A recognizer can write letters that have no pronunciation, and they match nothing.
-  const words = spellOutText(text).map((word) => pronounceWord(word).catch(() => "?"));
+  const words = spellings.map((word) => pronounceWord(word).catch(() => "?"));
   return Array.from((await Promise.all(words)).join(""))
     .filter((symbol) => !isStressMark(symbol))
     .join("");
