@@ -2,7 +2,7 @@ import { cachedRuntime } from "@/scripts/lib/cached-runtime";
 import type { Judges } from "@/scripts/lib/judges";
 import { getPairReference } from "@/scripts/lib/references";
 import { normalizeLoudness } from "@/src/lib/analysis/loudness";
-import { computeColumnMeans, computeDotProduct } from "@/src/lib/analysis/math";
+import { computeColumnMeans, computeDotProduct, createArray } from "@/src/lib/analysis/math";
 import type { PcmAudio } from "@/src/lib/analysis/pcm";
 import type { Sentence } from "@/src/lib/content/types";
 import { computeWordErrorRate } from "@/src/lib/practice/recognition/word-error-rate";
@@ -13,8 +13,8 @@ import { computeCorrelation } from "./statistics";
 
 const MAX_PROFILE_RECORDING_COUNT = 3;
 const SENTENCES_PER_SPEAKER = 3;
-/** The speakers take turns through the course's first sentences, which differ in their contrast. */
-const SENTENCE_COUNT = 14;
+/** The speakers take turns through these pairs' sentences. The tuning used pairs 1 to 14. */
+const PAIR_ORDERS = createArray(19, (index) => 20 + 9 * index);
 /** Required by the acoustic judge, whose formants are not used here. */
 const MAX_FORMANT_HZ = 5500;
 
@@ -46,7 +46,7 @@ export async function runTrials(judges: Judges, speakers: Clip[][]): Promise<Tri
       profileClips.map(({ file, audio }) => ({ id: file, audio })),
     );
     for (let index = 0; index < SENTENCES_PER_SPEAKER; index++) {
-      const native = await getPairReference((trials.length % SENTENCE_COUNT) + 1);
+      const native = await getPairReference(PAIR_ORDERS[trials.length % PAIR_ORDERS.length]);
       const rendition = await synth.convertSentence(native.sentence, profile);
       const embedding = await judges.embedSpeaker(rendition);
       const cosines = enrolments.map((enrolment) => computeDotProduct(enrolment, embedding, 0));

@@ -130,6 +130,14 @@ describe("renditions", () => {
     expect(fixture.convertSentence).toHaveBeenCalledTimes(1);
   });
 
+  test("the first request of a day clears the expired paths of other sentences", async () => {
+    const fixture = await createReadyFixture();
+    fixture.clock.advanceDays(1);
+    fixture.ownVoice.prepareRendition(BUNDLED_PACK.sentences[1], "today");
+    await fixture.waitUntilIdle();
+    expect(fixture.getRendition()).toBeUndefined();
+  });
+
   test("a failed conversion is reported once, and the next request retries it", async () => {
     const fixture = await createFixture();
     await fixture.recordReading();

@@ -60,6 +60,12 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
     if (request.revision === revision) store.setState({ [request.sentence.id]: rendition });
   }
 
+  function clearRenditions(status: Rendition["status"]): void {
+    const entries = Object.entries(store.getState());
+    const keptEntries = entries.filter(([, rendition]) => rendition?.status !== status);
+    store.setState(Object.fromEntries(keptEntries), true);
+  }
+
   async function findCachedPath({ cacheKey }: RenditionRequest): Promise<string | null> {
     await storage.audioCache.keepEntriesUntil([cacheKey], clock.getDateKey());
     return (await storage.audioCache.getEntry(cacheKey))?.path ?? null;
@@ -105,7 +111,10 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
   }
 
   function prepareRendition(sentence: Sentence, priority: JobPriority): void {
-    latestRequest = { sentence, dateKey: clock.getDateKey() };
+    const dateKey = clock.getDateKey();
+    // The files of an earlier date expire from the cache.
+    if (latestRequest?.dateKey !== dateKey) clearRenditions("ready");
+    latestRequest = { sentence, dateKey };
     const cacheKey = `${audioVersion}/rendition/${sentence.id}`;
     const request = { sentence, cacheKey, revision };
     resolveRendition(request, priority).then(
@@ -145,9 +154,7 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
         profiles.addRecording({ id: sessionId, audio }),
       );
       // The Result opens before the first profile is built, and must not report that none exists.
-      const entries = Object.entries(store.getState());
-      const validEntries = entries.filter(([, rendition]) => rendition?.status !== "no_profile");
-      store.setState(Object.fromEntries(validEntries), true);
+      clearRenditions("no_profile");
       repeatLatestRequest();
     },
     async getProfileSeconds() {

@@ -17,16 +17,14 @@ const MIN_VOICED_HZ = 60;
 const ENCODED_PROGRESS = 0.1;
 const DECODED_PROGRESS = 0.8;
 
-/** One token of the model's alphabet, timed in the audio that `decode` returns. */
-export type TimedPhoneme = TimeSpan & { symbol: string; isInPairWord: boolean };
-
 /** A sentence between the model's encoder and its decoder. */
 export type ConversionSource = {
   /** The decoder's F0 input for the native audio. */
   pitchHz: Float32Array;
   /** The timbre vector of each of `VOICE_NAMES`. */
   timbres: Float32Array[];
-  phonemes: TimedPhoneme[];
+  /** Where the pair's words lie in the audio that `decode` returns. */
+  pairWordSpans: TimeSpan[];
   /** Returns audio with the timing of the native audio. */
   decode(pitchHz: Float32Array, timbre: Float32Array): Promise<PcmAudio>;
 };
@@ -49,13 +47,8 @@ export async function convertVoice(
   );
   onProgress?.(DECODED_PROGRESS);
   await yieldToUi();
-  const pairWordSpans = source.phonemes.filter((phoneme) => phoneme.isInPairWord);
-  const audio = await filterEnvelopes(
-    decoded,
-    { pitchHz, medianPitchHz, pairWordSpans },
-    profile,
-    signal,
-  );
+  const context = { pitchHz, medianPitchHz, pairWordSpans: source.pairWordSpans };
+  const audio = await filterEnvelopes(decoded, context, profile, signal);
   onProgress?.(1);
   return audio;
 }

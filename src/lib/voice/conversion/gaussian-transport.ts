@@ -1,9 +1,7 @@
-import { inverse, Matrix } from "ml-matrix";
 import { computeDotProduct, computeMean, createArray } from "@/src/lib/analysis/math";
 import { runTimeSlicedLoop } from "@/src/lib/analysis/time-slicing";
-import { mapTimeSliced } from "./map-time-sliced";
 import { BAND_COUNT } from "./spectral-envelope";
-import { addScaled, multiplyByMatrix, subtractVectors } from "./vectors";
+import { addScaled, multiplyByMatrix, scaleVector, subtractVectors } from "./vectors";
 
 /** One sentence has too few frames to estimate the covariance of more coefficients. */
 export const COVARIANCE_ORDER = 24;
@@ -30,13 +28,14 @@ export async function fitGaussian(cepstra: number[][]): Promise<Gaussian> {
     mean[order] = computeMean(columns[order]);
   });
   const covariance = createArray(COVARIANCE_ORDER, () => createArray(COVARIANCE_ORDER, () => 0));
-  await runTimeSlicedLoop(COVARIANCE_ORDER, (row) => {
-    for (let column = 0; column <= row; column++) {
-      const product =
-        computeDotProduct(columns[row], columns[column], 0) / Math.max(1, cepstra.length);
-      covariance[row][column] = covariance[column][row] = product - mean[row] * mean[column];
-    }
-    covariance[row][row] += VARIANCE_FLOOR;
+  await runTimeSlicedLoop(COVARIANCE_ORDER ** 2, (index) => {
+    const row = Math.floor(index / COVARIANCE_ORDER);
+    const column = index % COVARIANCE_ORDER;
+    if (column > row) return;
+    const product =
+      computeDotProduct(columns[row], columns[column], 0) / Math.max(1, cepstra.length);
+    covariance[row][column] = covariance[column][row] = product - mean[row] * mean[column];
+    if (row === column) covariance[row][row] += VARIANCE_FLOOR;
   });
   return { frameCount: cepstra.length, mean, covariance };
 }
@@ -67,13 +66,37 @@ export async function computeTransportMatrix(
   source: number[][],
   target: number[][],
 ): Promise<number[][]> {
-  const estimates = [new Matrix(target), new Matrix(source)];
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const inverses = await mapTimeSliced(estimates, (estimate) => inverse(estimate));
+  let estimates = [target, source];
+  await runTimeSlicedLoop(ITERATION_COUNT, () => {
+    const inverses = estimates.map(invertMatrix);
     // The scale centres the eigenvalues of the estimates' product on 1, to which they converge.
-    const scale = (inverses[0].dot(inverses[1]) / estimates[0].dot(estimates[1])) ** 0.25;
-    estimates[0].mul(scale / 2).add(inverses[1].div(2 * scale));
-    estimates[1].mul(scale / 2).add(inverses[0].div(2 * scale));
+    const scale = (computeProductTrace(inverses) / computeProductTrace(estimates)) ** 0.25;
+    estimates = estimates.map((rows, index) =>
+      rows.map((values, row) =>
+        addScaled(scaleVector(values, scale / 2), inverses[1 - index][row], 0.5 / scale),
+      ),
+    );
+  });
+  return estimates[0];
+}
+
+function computeProductTrace([first, second]: number[][][]): number {
+  return first.reduce((sum, values, row) => sum + computeDotProduct(values, second[row], 0), 0);
+}
+
+/**
+ * Gauss-Jordan elimination of a positive definite matrix, which needs no pivot search. On Hermes,
+ * ml-matrix takes several times as long, because it makes a method call for each element.
+ */
+function invertMatrix(matrix: number[][]): number[][] {
+  const rows = matrix.map((values) => values.slice());
+  for (let pivot = 0; pivot < rows.length; pivot++) {
+    const factors = rows.map((values) => values[pivot]);
+    rows.forEach((values, row) => (values[pivot] = row === pivot ? 1 : 0));
+    const pivotRow = scaleVector(rows[pivot], 1 / factors[pivot]);
+    factors.forEach((factor, row) => {
+      rows[row] = row === pivot ? pivotRow : addScaled(rows[row], pivotRow, -factor);
+    });
   }
-  return estimates[0].to2DArray();
+  return rows;
 }

@@ -8,6 +8,10 @@ export function addScaled(base: number[], addend: number[], factor: number): num
   return sum;
 }
 
+export function scaleVector(values: number[], factor: number): number[] {
+  return addScaled(values, values, factor - 1);
+}
+
 export function subtractVectors(minuend: number[], subtrahend: number[]): number[] {
   return addScaled(minuend, subtrahend, -1);
 }

@@ -86,7 +86,9 @@ export function decodeVoiceProfile(fileBytes: Uint8Array): VoiceProfile {
     OFFSETS.json,
     header.getUint32(OFFSETS.jsonLength),
   );
-  const profile = JSON.parse(String.fromCharCode(...codeUnits)) as ProfileJson;
+  const profile = JSON.parse(
+    Reflect.apply(String.fromCharCode, null, codeUnits) as string,
+  ) as ProfileJson;
   let offset = OFFSETS.json + codeUnits.byteLength;
   const recordings = profile.recordings.map((entry) => {
     offset += entry.frames;
@@ -95,12 +97,11 @@ export function decodeVoiceProfile(fileBytes: Uint8Array): VoiceProfile {
   return { ...profile, recordings };
 }
 
-/** FNV-1a over 32-bit words, because a bytewise CRC of a full profile would outlast a UI frame. */
+/** DJB2 over 32-bit words, because a bytewise CRC of a full profile would outlast a UI frame. */
 function computeChecksum(buffer: ArrayBuffer): number {
   const words = new Int32Array(buffer, OFFSETS.jsonLength);
   const wordCount = words.length;
-  const { imul } = Math;
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < wordCount; index++) hash = imul(hash ^ words[index], 0x01000193);
+  let hash = 5381;
+  for (let index = 0; index < wordCount; index++) hash = (hash * 33) ^ words[index];
   return hash >>> 0;
 }

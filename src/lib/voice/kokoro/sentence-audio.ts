@@ -9,7 +9,6 @@ import {
   BREAK_SYMBOL,
   getClipRange,
   joinPhonemes,
-  locatePhonemes,
   READING_SPEED,
   type SentencePlan,
 } from "./sentence-tokens";
@@ -65,19 +64,12 @@ export async function createConversionSource(
   signal?: AbortSignal,
 ): Promise<ConversionSource> {
   const { timbres, ...frames } = await encodeSentence(runtime, sentence, signal);
-  const phonemes = locatePhonemes(sentence).flatMap((spans, wordIndex) => {
-    const word = sentence.referenceProsody.words[wordIndex];
-    return spans.map(({ symbol, startSeconds, endSeconds }, index) => ({
-      symbol,
-      startSeconds: index === 0 ? word.startSeconds : startSeconds,
-      endSeconds: index === spans.length - 1 ? word.endSeconds : endSeconds,
-      isInPairWord: sentence.words[wordIndex].isPairWord,
-    }));
-  });
   return {
     pitchHz: frames.f0Hz,
     timbres,
-    phonemes,
+    pairWordSpans: sentence.referenceProsody.words.filter(
+      (_, index) => sentence.words[index].isPairWord,
+    ),
     decode: (f0Hz, timbre) => decodeClip(runtime, { ...frames, f0Hz, timbre }, { signal }),
   };
 }
