@@ -37,6 +37,14 @@ export async function pressControl(name: string | RegExp, role = "button"): Prom
   await advanceTime();
 }
 
+/** A double tap: no timer runs between the two presses. */
+export async function pressControlTwice(name: string | RegExp): Promise<void> {
+  const control = await screen.findByRole("button", { name, disabled: false });
+  await fireEvent.press(control);
+  await fireEvent.press(control);
+  await advanceTime();
+}
+
 export async function waitForPathname(
   app: TestApp,
   expectedPathname: string | RegExp,

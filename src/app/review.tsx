@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/src/lib/components/button";
-import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { StackHeader } from "@/src/lib/components/headers";
-import { navigateBack, RedirectBack } from "@/src/lib/components/navigation";
 import { ListeningQuiz } from "@/src/lib/components/listening/listening-quiz";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
+import { navigateBack, RedirectBack } from "@/src/lib/components/navigation";
 import { QueryView } from "@/src/lib/components/query-view";
 import { Screen } from "@/src/lib/components/screen";
-import { useListeningReview } from "@/src/lib/hooks/practice/use-listening-review";
 import { useModelReady } from "@/src/lib/hooks/audio/use-model-ready";
+import { useListeningReview } from "@/src/lib/hooks/practice/use-listening-review";
 
 export default function ReviewRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { AppConfig } from "./app-config";
-import { createCatalog, type Catalog } from "./content/catalog";
 import { BUNDLED_PACK } from "./content/bundled-pack";
+import { createCatalog, type Catalog } from "./content/catalog";
 import { openStorage, type Storage } from "./data/storage";
 import type { AppLifecycle } from "./device/app-lifecycle";
 import type { AudioOutput } from "./device/audio-output";
@@ -17,13 +17,13 @@ import type { Notifications } from "./device/notifications";
 import type { Recogniser } from "./device/recogniser";
 import type { ScreenReader } from "./device/screen-reader";
 import type { SystemSettings } from "./device/system-settings";
-import { createAttempts, type Attempts } from "./practice/recording/attempts";
 import { createPlayback, type Playback } from "./practice/playback/playback";
 import { createRecognition, type Recognition } from "./practice/recognition/recognition";
+import { createAttempts, type Attempts } from "./practice/recording/attempts";
 import { createStatistics, type Statistics } from "./statistics/statistics";
 import { openAudioLibrary, type AudioLibrary } from "./voice/audio-library";
-import { createGenerationQueue, type GenerationQueue } from "./voice/generation-queue";
 import { createModelDownload, type ModelDownload } from "./voice/download/model-download";
+import { createGenerationQueue, type GenerationQueue } from "./voice/generation-queue";
 import { createOwnVoice, type OwnVoice } from "./voice/own-voice";
 import type { Synth } from "./voice/synth";
 

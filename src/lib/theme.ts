@@ -9,6 +9,9 @@ export const MIN_TARGET_SIZE = 44;
 /** Text and cards stay this narrow on a tablet or an unfolded phone, in points. */
 export const MAX_CONTENT_WIDTH = 560;
 
+/** Headers and footers do not scroll, so their text must leave room for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 34, lineHeight: 42, fontWeight: "700" },
   title: { fontSize: 22, lineHeight: 30, fontWeight: "700" },

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { hasRecording } from "@/src/lib/data/records";
-import { recordSpeech, SENTENCE_URL } from "../record-speech";
-import { advanceTime, pressControl, renderApp, waitForPathname } from "../render-app";
-import { renderWithHistory } from "../render-history";
-import { expectConsistentStorage } from "../storage-invariants";
-import { allocateMegabytes, saveTestSession } from "../test-storage";
+import { recordSpeech, SENTENCE_URL } from "@/test/record-speech";
+import { advanceTime, pressControl, renderApp, waitForPathname } from "@/test/render-app";
+import { renderWithHistory } from "@/test/render-history";
+import { expectConsistentStorage } from "@/test/storage-invariants";
+import { allocateMegabytes, saveTestSession } from "@/test/test-storage";
 
 test("check 8: at a full 50 MB quota, a new session evicts the oldest that is neither first nor last", async () => {
   const app = await renderApp({ url: SENTENCE_URL });

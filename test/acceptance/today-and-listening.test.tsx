@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 import { PAIR_SIDES, getWordText } from "@/src/lib/content/catalog";
-import { getPlayedSide } from "../played-word";
-import { pressControl, renderApp } from "../render-app";
+import { getPlayedSide } from "@/test/played-word";
+import { pressControl, renderApp } from "@/test/render-app";
 
 test("check 2: Today shows one pair, and its sentence contains both words", async () => {
   const { catalog } = (await renderApp()).services;

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { QUOTA_CHOICES_MB, type QuotaMB } from "@/src/lib/data/settings";
-import { renderResult } from "../record-speech";
-import { advanceTime, pressControl } from "../render-app";
-import { renderWithHistory } from "../render-history";
-import { createTestDevice, startTestServices } from "../test-device";
-import { allocateMegabytes, saveTestSession } from "../test-storage";
+import { renderResult } from "@/test/record-speech";
+import { advanceTime, pressControl } from "@/test/render-app";
+import { renderWithHistory } from "@/test/render-history";
+import { createTestDevice, startTestServices } from "@/test/test-device";
+import { allocateMegabytes, saveTestSession } from "@/test/test-storage";
 
 const URL = "/settings/audio";
 

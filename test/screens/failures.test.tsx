@@ -2,8 +2,8 @@ import { render, screen } from "@testing-library/react-native";
 import { Share, Text } from "react-native";
 import { AppStartup } from "@/src/lib/components/app-startup";
 import { createServiceStarter } from "@/src/lib/start-services";
-import { pressControl, renderApp } from "../render-app";
-import { createTestDevice, startTestServices } from "../test-device";
+import { pressControl, renderApp } from "@/test/render-app";
+import { createTestDevice, startTestServices } from "@/test/test-device";
 
 jest.mock("react-native-safe-area-context", () => ({
   ...jest.requireActual("react-native-safe-area-context/jest/mock").default,

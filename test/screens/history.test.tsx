@@ -1,17 +1,17 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { formatPair } from "@/src/lib/content/catalog";
 import { createServices } from "@/src/lib/services";
-import { getPlayingPath, recordSpeech } from "../record-speech";
+import { getPlayingPath, recordSpeech } from "@/test/record-speech";
 import {
   advanceTime,
   answerAllTrials,
   pressControl,
   renderApp,
   waitForPathname,
-} from "../render-app";
-import { renderWithHistory } from "../render-history";
-import { createTestDevice, startTestServices } from "../test-device";
-import { saveTestSession } from "../test-storage";
+} from "@/test/render-app";
+import { renderWithHistory } from "@/test/render-history";
+import { createTestDevice, startTestServices } from "@/test/test-device";
+import { saveTestSession } from "@/test/test-storage";
 
 test("an empty History leads to Today", async () => {
   const app = await renderApp({ url: "/history" });

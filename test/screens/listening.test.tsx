@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { getWordText } from "@/src/lib/content/catalog";
-import { getPlayedSide } from "../played-word";
-import { advanceTime, answerAllTrials, pressControl, renderApp } from "../render-app";
-import { createTestDevice, startTestServices } from "../test-device";
-import { saveTestTrial } from "../test-storage";
+import { getPlayedSide } from "@/test/played-word";
+import { answerAllTrials, pressControl, pressControlTwice, renderApp } from "@/test/render-app";
+import { createTestDevice, startTestServices } from "@/test/test-device";
+import { saveTestTrial } from "@/test/test-storage";
 
 const LISTEN_URL = "/practice/2027-01-08/listen";
 
@@ -25,11 +25,19 @@ describe("Listen & Choose", () => {
 
   test("a double tap stores one trial", async () => {
     const { services } = await renderApp({ url: LISTEN_URL });
-    const name = services.catalog.getPairForDay(1).wordA;
-    const tile = await screen.findByRole("button", { name, disabled: false });
-    await fireEvent.press(tile);
-    await fireEvent.press(tile);
-    await advanceTime();
+    await pressControlTwice(services.catalog.getPairForDay(1).wordA);
+    expect(await services.storage.listening.listTrials("2027-01-08")).toHaveLength(1);
+  });
+
+  test("an answer whose save failed is saved on request", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
+    const { device, services } = await renderApp({ url: LISTEN_URL });
+    await screen.findByText("Which word did you hear?");
+    jest.spyOn(device.database, "runStatement").mockRejectedValueOnce(new Error("Disk full"));
+
+    await pressControl(services.catalog.getPairForDay(1).wordA);
+    await pressControl("Save again");
+
     expect(await services.storage.listening.listTrials("2027-01-08")).toHaveLength(1);
   });
 
@@ -78,6 +86,19 @@ describe("listening review", () => {
     await pressControl("Back to Today");
     expect(await screen.findByText("1-day streak")).toBeVisible();
     expect(app.device.microphone.startCount).toBe(0);
+  });
+
+  test("a double tap on the last Next finishes it once", async () => {
+    const { services } = await renderDayAfterMiss();
+    const saveFinishedReview = jest.spyOn(services.storage.listening, "saveFinishedReview");
+    await pressControl(/^Listening review/);
+
+    for (let trialIndex = 0; trialIndex < 5; trialIndex++) {
+      await pressControl(services.catalog.getPairForDay(1).wordA);
+      await pressControlTwice("Next");
+    }
+
+    expect(saveFinishedReview).toHaveBeenCalledTimes(1);
   });
 
   test("it explains itself before the first trial", async () => {

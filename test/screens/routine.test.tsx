@@ -2,10 +2,10 @@ import { act, screen } from "expo-router/testing-library";
 import { fillSampleHistory } from "@/dev/sample-history";
 import { BUNDLED_PACK } from "@/src/lib/content/bundled-pack";
 import { createCatalog, formatPair } from "@/src/lib/content/catalog";
-import { createFakeClock } from "../fakes/fake-clock";
-import { advanceTime, answerAllTrials, pressControl, renderApp } from "../render-app";
-import { createTestDevice, startTestServices } from "../test-device";
-import { saveTestSession } from "../test-storage";
+import { createFakeClock } from "@/test/fakes/fake-clock";
+import { advanceTime, answerAllTrials, pressControl, renderApp } from "@/test/render-app";
+import { createTestDevice, startTestServices } from "@/test/test-device";
+import { saveTestSession } from "@/test/test-storage";
 
 const DONE_URL = "/practice/2027-01-08/done";
 const catalog = createCatalog(BUNDLED_PACK);

@@ -2,9 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { usePreferences } from "@/src/lib/hooks/settings/use-preferences";
 import { DARK_THEME } from "@/src/lib/theme";
-import { advanceTime, pressControl, renderApp } from "../render-app";
-import { createTestDevice } from "../test-device";
-import { saveTestSession } from "../test-storage";
+import { advanceTime, pressControl, renderApp } from "@/test/render-app";
+import { createTestDevice } from "@/test/test-device";
+import { saveTestSession } from "@/test/test-storage";
 
 beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
 

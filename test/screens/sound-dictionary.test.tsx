@@ -1,9 +1,15 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { createCatalog } from "@/src/lib/content/catalog";
 import { i18n } from "@/src/lib/i18n";
 import { createServices } from "@/src/lib/services";
 import type { Utterance } from "@/src/lib/voice/synth";
-import { advanceTime, pressControl, renderApp, type TestApp } from "@/test/render-app";
+import {
+  advanceTime,
+  pressControl,
+  pressControlTwice,
+  renderApp,
+  type TestApp,
+} from "@/test/render-app";
 import { createTestDevice, startTestServices } from "@/test/test-device";
 
 const SOUND_ROW_NAME = /^\/.+\/ as in /;
@@ -57,10 +63,8 @@ describe("the list", () => {
 
   test("a double tap opens a sound once", async () => {
     const app = await renderApp({ url: "/sounds" });
-    const row = screen.getByRole("button", { name: /as in fish/ });
 
-    await fireEvent.press(row);
-    await fireEvent.press(row);
+    await pressControlTwice(/as in fish/);
     await pressControl("Back");
 
     expect(app.getPathname()).toBe("/sounds");
@@ -102,6 +106,7 @@ describe("an example", () => {
   });
 
   test("can be retried after its generation fails", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
     const app = await renderApp({ url: "/compare/2" });
     jest
       .spyOn(app.device.synth, "synthesizeUtterance")
@@ -114,6 +119,7 @@ describe("an example", () => {
   });
 
   test("reports a playback failure", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
     const { device } = await renderApp({ url: "/sound/th" });
     device.audioOutput.isFailing = true;
     await pressControl("Hear “three”");

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/src/lib/components/icon";
-import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import { useTheme } from "@/src/lib/contexts/theme-context";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import { TYPOGRAPHY } from "@/src/lib/theme";
 
 const TAB_BAR_HEIGHT = 60;

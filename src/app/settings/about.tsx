@@ -4,12 +4,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 import licenses from "@/content/licenses.generated.json";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
+import { shareLog } from "@/src/lib/components/failure/share-log";
 import { StackHeader } from "@/src/lib/components/headers";
 import { SectionTitle } from "@/src/lib/components/list-section";
 import { Mascot } from "@/src/lib/components/mascot";
 import { Screen } from "@/src/lib/components/screen";
 import { LicenseRow } from "@/src/lib/components/settings/license-row";
-import { shareLog } from "@/src/lib/components/failure/share-log";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { SPACING } from "@/src/lib/theme";
 

@@ -8,8 +8,8 @@ import { StackHeader } from "@/src/lib/components/headers";
 import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
 import { ConsentSection } from "@/src/lib/components/settings/consent-section";
-import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { useMyData } from "@/src/lib/hooks/settings/use-my-data";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { RETENTION_DAYS } from "@/src/lib/statistics/limits";
 
 export default function MyDataRoute(): ReactNode {

@@ -24,6 +24,7 @@ type Props = {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -34,6 +35,7 @@ export function Button({
   icon,
   disabled = false,
   isBusy = false,
+  maxFontScale = 2,
   style,
 }: Props): ReactNode {
   const { colors } = useTheme();
@@ -48,7 +50,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {!isBusy && icon && <Icon name={icon} size={22} color={foreground} />}
-      <AppText variant="heading" color={foreground} isCentered style={styles.label}>
+      <AppText
+        variant="heading"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -37,24 +37,22 @@ export function ConfirmDialog(props: Props): ReactNode {
             <AppText role="heading" variant="title">
               {props.title}
             </AppText>
-            <AppText color="textMuted" style={styles.message}>
-              {props.message}
-            </AppText>
-            <ButtonRow>
-              <Button
-                variant="text"
-                label={t("common.cancel")}
-                disabled={props.isBusy}
-                onPress={props.onCancel}
-              />
-              <Button
-                variant={props.isDestructive ? "danger" : "primary"}
-                label={props.confirmLabel}
-                isBusy={props.isBusy}
-                onPress={props.onConfirm}
-              />
-            </ButtonRow>
+            <AppText color="textMuted">{props.message}</AppText>
           </ScrollView>
+          <ButtonRow>
+            <Button
+              variant="text"
+              label={t("common.cancel")}
+              disabled={props.isBusy}
+              onPress={props.onCancel}
+            />
+            <Button
+              variant={props.isDestructive ? "danger" : "primary"}
+              label={props.confirmLabel}
+              isBusy={props.isBusy}
+              onPress={props.onConfirm}
+            />
+          </ButtonRow>
         </View>
       </View>
     </Modal>
@@ -69,7 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 2 * SPACING.xxl,
   },
-  dialog: { width: "100%", maxWidth: 400, maxHeight: "100%" },
-  content: { gap: SPACING.md, padding: SPACING.xl },
-  message: { marginBottom: SPACING.sm },
+  dialog: { width: "100%", maxWidth: 400, maxHeight: "100%", gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.md },
 });

@@ -2,13 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/src/lib/theme";
+import { MAX_PINNED_FONT_SCALE, SPACING } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 import { navigateBack } from "./navigation";
-
-/** The header does not scroll, so large text must leave room for the content below it. */
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function StackHeader({
   title,
@@ -46,7 +43,7 @@ function HeaderTitle({ title }: { title: string }): ReactNode {
     <AppText
       role="heading"
       variant="title"
-      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       style={styles.title}
     >
       {title}

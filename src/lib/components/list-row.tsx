@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Switch, View } from "react-native";
 import { useTheme } from "@/src/lib/contexts/theme-context";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 import { SPACING, type ColorName } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -63,9 +64,11 @@ export function SwitchRow({ value, onChange, ...textProps }: SwitchRowProps): Re
 }
 
 function RowText({ title, detail, icon, color }: RowTextProps): ReactNode {
+  const { isWideScreen } = useScreenSize();
+
   return (
     <>
-      {icon && <Icon name={icon} color={color ?? "textMuted"} />}
+      {icon && isWideScreen && <Icon name={icon} color={color ?? "textMuted"} />}
       <View style={styles.text}>
         <AppText color={color}>{title}</AppText>
         {detail !== undefined && (

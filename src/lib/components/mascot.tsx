@@ -6,10 +6,10 @@ import { useTheme } from "@/src/lib/contexts/theme-context";
 export type MascotMood = "singing" | "cheering" | "puzzled" | "sleeping";
 
 const VIEW_BOX = { width: 200, height: 124 };
-const INK_COLOR = "#2a1744";
+const FACE_LINE_COLOR = "#2a1744";
 const BEAK_COLOR = "#ffb020";
-const VIOLET_PLUMAGE = { body: "#a855f7", wing: "#7e22ce", belly: "#e4c9ff", edge: "#7e22ce" };
-const WHITE_PLUMAGE = { body: "#ffffff", wing: "#d9c7f2", belly: "#f6efff", edge: "#b9a2dc" };
+const VIOLET_BIRD_COLORS = { body: "#a855f7", wing: "#7e22ce", belly: "#e4c9ff", edge: "#7e22ce" };
+const WHITE_BIRD_COLORS = { body: "#ffffff", wing: "#d9c7f2", belly: "#f6efff", edge: "#b9a2dc" };
 
 const CLOSED_EYE_PATHS = {
   smiling: "M-9 -7q5 -8 10 0M17 -7q5 -8 10 0",
@@ -36,10 +36,10 @@ export function Mascot({ mood, width = 160 }: { mood: MascotMood; width?: number
       >
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <G transform="translate(57 76)">
-            <Bird plumage={VIOLET_PLUMAGE} mood={mood} isSinging={mood === "singing"} />
+            <Bird colors={VIOLET_BIRD_COLORS} mood={mood} isSinging={mood === "singing"} />
           </G>
           <G transform="translate(143 80) scale(-0.9 0.9)">
-            <Bird plumage={WHITE_PLUMAGE} mood={mood} isSinging={false} />
+            <Bird colors={WHITE_BIRD_COLORS} mood={mood} isSinging={false} />
           </G>
           <Path d={SYMBOL_PATHS[mood]} stroke={colors.accent} strokeWidth={3.5} />
         </G>
@@ -48,36 +48,36 @@ export function Mascot({ mood, width = 160 }: { mood: MascotMood; width?: number
   );
 }
 
-type BirdProps = { plumage: typeof VIOLET_PLUMAGE; mood: MascotMood; isSinging: boolean };
+type BirdProps = { colors: typeof VIOLET_BIRD_COLORS; mood: MascotMood; isSinging: boolean };
 
-function Bird({ plumage, mood, isSinging }: BirdProps): ReactNode {
+function Bird({ colors, mood, isSinging }: BirdProps): ReactNode {
   const isBeakOpen = isSinging || mood === "cheering";
   const wingPath =
     mood === "cheering" ? "M-22 6q-26 -2 -26 -32q24 4 26 32z" : "M-16 4q2 20 -19 18q-3 -20 19 -18z";
   return (
     <>
       <Path d="M-8 34v10h5M10 34v10h5" stroke={BEAK_COLOR} strokeWidth={3.5} />
-      <Path d="M-30 22l-24 -2l6 -6l-4 -8l18 2z" fill={plumage.wing} />
-      <Path d="M0 -35q-2 -7 -8 -8M3 -35q0 -7 4 -10" stroke={plumage.edge} strokeWidth={3} />
-      <Ellipse rx={38} ry={36} fill={plumage.body} stroke={plumage.edge} strokeWidth={2} />
-      <Ellipse cx={7} cy={21} rx={19} ry={12} fill={plumage.belly} />
-      <Path d={wingPath} fill={plumage.wing} />
+      <Path d="M-30 22l-24 -2l6 -6l-4 -8l18 2z" fill={colors.wing} />
+      <Path d="M0 -35q-2 -7 -8 -8M3 -35q0 -7 4 -10" stroke={colors.edge} strokeWidth={3} />
+      <Ellipse rx={38} ry={36} fill={colors.body} stroke={colors.edge} strokeWidth={2} />
+      <Ellipse cx={7} cy={21} rx={19} ry={12} fill={colors.belly} />
+      <Path d={wingPath} fill={colors.wing} />
       <Ellipse cx={-10} cy={1} rx={5} ry={3} fill="#ffa8c5" />
       <Ellipse cx={28} cy={1} rx={4.5} ry={3} fill="#ffa8c5" />
       {isBeakOpen || mood === "sleeping" ? (
         <Path
           d={CLOSED_EYE_PATHS[isBeakOpen ? "smiling" : "sleeping"]}
-          stroke={INK_COLOR}
+          stroke={FACE_LINE_COLOR}
           strokeWidth={3}
         />
       ) : (
         <>
-          <Circle cx={-4} cy={-9} r={3.8} fill={INK_COLOR} />
-          <Circle cx={22} cy={-9} r={3.8} fill={INK_COLOR} />
+          <Circle cx={-4} cy={-9} r={3.8} fill={FACE_LINE_COLOR} />
+          <Circle cx={22} cy={-9} r={3.8} fill={FACE_LINE_COLOR} />
         </>
       )}
       <Path d={isBeakOpen ? "M3 -2l7 -5l7 5l-7 10z" : "M4 -3l6 -3l6 3l-6 6z"} fill={BEAK_COLOR} />
-      {isBeakOpen && <Path d="M6 -1h8l-4 5z" fill={INK_COLOR} />}
+      {isBeakOpen && <Path d="M6 -1h8l-4 5z" fill={FACE_LINE_COLOR} />}
     </>
   );
 }

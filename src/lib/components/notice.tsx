@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 import { SPACING, TONE_COLORS, type Tone } from "@/src/lib/theme";
 import { AppText } from "./app-text";
 import { Card } from "./card";
@@ -25,12 +26,13 @@ export function Notice({
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const { isWideScreen } = useScreenSize();
   const { foreground, background } = TONE_COLORS[tone];
   useAnnouncement(tone === "danger" ? message : null);
   return (
     <Card style={{ backgroundColor: colors[background] }}>
       <View accessible role={tone === "danger" ? "alert" : undefined} style={styles.row}>
-        <Icon name={icon} color={foreground} />
+        {isWideScreen && <Icon name={icon} color={foreground} />}
         <View style={styles.text}>
           {title !== undefined && <AppText variant="heading">{title}</AppText>}
           <AppText>{message}</AppText>

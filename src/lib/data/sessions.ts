@@ -2,14 +2,14 @@ import uuid from "react-native-uuid";
 import type { SentenceMeasurement } from "@/src/lib/analysis/types";
 import type { DateKey } from "@/src/lib/device/clock";
 import type { Database } from "@/src/lib/device/database";
-import { readPlan } from "./progress/day-plans";
 import { evictToQuota, updateProtection } from "./audio/eviction";
 import { RECORDING_DIRECTORY, type NewFile } from "./audio/file-transactions";
+import { readPlan } from "./progress/day-plans";
 import { linkTrialsToSession } from "./progress/listening";
+import { addPracticeDate } from "./progress/streak";
 import type { Session } from "./records";
 import type { RepositoryContext } from "./repository-context";
 import { querySessions } from "./session-queries";
-import { addPracticeDate } from "./progress/streak";
 
 export type NewSession = Pick<Session, "dateKey" | "practiceDateKey" | "targetWord" | "status"> & {
   startedAt: Date;

@@ -2,15 +2,16 @@ import type { Clock } from "@/src/lib/device/clock";
 import type { Database } from "@/src/lib/device/database";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { createAudioCacheRepository, type AudioCacheRepository } from "./audio/audio-cache";
-import { createChangeNotifier } from "./change-notifier";
-import { createDayPlanRepository, type DayPlanRepository } from "./progress/day-plans";
 import { createFileTransactions } from "./audio/file-transactions";
-import { createListeningRepository, type ListeningRepository } from "./progress/listening";
-import { migrateDatabase, MIGRATIONS } from "./migrations/migrate-database";
-import { createModelAssetRepository, type ModelAssetRepository } from "./model-asset";
-import { createProgressRepository, type ProgressRepository } from "./progress/progress";
 import { createRecordingRepository, type RecordingRepository } from "./audio/recordings";
 import { reconcileFiles } from "./audio/recovery";
+import { createVoiceProfileRepository, type VoiceProfileRepository } from "./audio/voice-profile";
+import { createChangeNotifier } from "./change-notifier";
+import { migrateDatabase, MIGRATIONS } from "./migrations/migrate-database";
+import { createModelAssetRepository, type ModelAssetRepository } from "./model-asset";
+import { createDayPlanRepository, type DayPlanRepository } from "./progress/day-plans";
+import { createListeningRepository, type ListeningRepository } from "./progress/listening";
+import { createProgressRepository, type ProgressRepository } from "./progress/progress";
 import type { PairLookup } from "./repository-context";
 import { serializeDatabase } from "./serialized-database";
 import { createSessionRepository, type SessionRepository } from "./sessions";
@@ -19,7 +20,6 @@ import {
   createStatisticsQueueRepository,
   type StatisticsQueueRepository,
 } from "./statistics-queue";
-import { createVoiceProfileRepository, type VoiceProfileRepository } from "./audio/voice-profile";
 
 export interface Storage {
   settings: SettingsRepository;

@@ -1,4 +1,3 @@
-import { parseISO } from "date-fns/parseISO";
 import { useMemo } from "react";
 import type { DateKey } from "@/src/lib/device/clock";
 import { useLanguage } from "./use-language";
@@ -14,7 +13,9 @@ const DATE_STYLES = {
 export function useDateFormat(style: keyof typeof DATE_STYLES): (dateKey: DateKey) => string {
   const language = useLanguage();
   return useMemo(() => {
-    const formatter = new Intl.DateTimeFormat(language, DATE_STYLES[style]);
-    return (dateKey) => formatter.format(parseISO(dateKey));
+    // A formatter keeps the time zone of its creation, so a local one shifts dates after a flight.
+    const options = { ...DATE_STYLES[style], timeZone: "UTC" };
+    const formatter = new Intl.DateTimeFormat(language, options);
+    return (dateKey) => formatter.format(Date.parse(dateKey));
   }, [language, style]);
 }

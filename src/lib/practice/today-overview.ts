@@ -1,8 +1,8 @@
 import type { Catalog } from "@/src/lib/content/catalog";
 import type { DaySummary } from "@/src/lib/data/progress/progress";
+import type { Streak } from "@/src/lib/data/progress/streak";
 import type { DayPlan } from "@/src/lib/data/records";
 import type { Storage } from "@/src/lib/data/storage";
-import type { Streak } from "@/src/lib/data/progress/streak";
 import { DAILY_TRIAL_COUNT } from "./listening/listening-trials";
 import { planListeningReview, type ListeningReviewPlan } from "./listening/review-schedule";
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ClipNotice } from "@/src/lib/components/playback/clip-notice";
+import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import { PracticeHeader } from "@/src/lib/components/practice-header";
 import { RecognitionPromptSheet } from "@/src/lib/components/recognition/recognition-prompt-sheet";
 import { ControlButton, SpeedButton } from "@/src/lib/components/recording/control-button";
-import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
-import { ClipNotice, RecordingProblemCard } from "@/src/lib/components/recording/recording-notices";
+import { RecordingProblemCard } from "@/src/lib/components/recording/recording-notices";
 import { RecordingPanel } from "@/src/lib/components/recording/recording-panel";
 import { Screen } from "@/src/lib/components/screen";
 import { SentenceCard } from "@/src/lib/components/sentence/sentence-card";

@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PracticeHeader } from "@/src/lib/components/practice-header";
-import { ControlButton, SpeedButton } from "@/src/lib/components/recording/control-button";
+import { ClipNotice } from "@/src/lib/components/playback/clip-notice";
 import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import { LoopOption } from "@/src/lib/components/playback/playback-options";
+import { SourceToggle } from "@/src/lib/components/playback/source-toggle";
+import { PracticeHeader } from "@/src/lib/components/practice-header";
+import { ControlButton, SpeedButton } from "@/src/lib/components/recording/control-button";
 import {
   AttemptNotices,
-  ClipNotice,
   RecordingProblemCard,
 } from "@/src/lib/components/recording/recording-notices";
 import { RecordingPanel } from "@/src/lib/components/recording/recording-panel";
-import { SourceToggle } from "@/src/lib/components/playback/source-toggle";
 import { Screen } from "@/src/lib/components/screen";
 import { ArticulationTip } from "@/src/lib/components/words/articulation-tip";
 import { WordTabs } from "@/src/lib/components/words/word-tabs";

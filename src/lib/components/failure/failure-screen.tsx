@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppearanceProvider } from "@/src/lib/contexts/theme-context";
 import { Button } from "@/src/lib/components/button";
 import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { Screen } from "@/src/lib/components/screen";
+import { AppearanceProvider } from "@/src/lib/contexts/theme-context";
 import { shareLog } from "./share-log";
 
 type Props = { cause: "startup" | "newerDatabase" | "crash"; onRetry: () => void };

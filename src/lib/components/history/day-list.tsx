@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 import { Touchable } from "@/src/lib/components/touchable";
 import { formatPair } from "@/src/lib/content/catalog";
 import { useServices } from "@/src/lib/contexts/services-context";
@@ -12,7 +13,6 @@ import type { DaySummary } from "@/src/lib/data/progress/progress";
 import { SCORE_NAMES } from "@/src/lib/data/records";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import { SPACING } from "@/src/lib/theme";
-import { ScoreBars } from "@/src/lib/components/score-bars";
 
 type Props = { days: DaySummary[]; onEndReached: () => void };
 

@@ -5,13 +5,13 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { SectionTitle } from "@/src/lib/components/list-section";
 import { Notice } from "@/src/lib/components/notice";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 import { formatPair } from "@/src/lib/content/catalog";
 import type { DaySummary } from "@/src/lib/data/progress/progress";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
 import type { DayReview } from "@/src/lib/practice/history/day-review";
 import { NativeAudioButton } from "./native-audio-button";
 import { RecordingComparison } from "./recording-comparison";
-import { ScoreBars } from "@/src/lib/components/score-bars";
 
 type Props = DayReview & { isModelReady: boolean };
 

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { Button } from "@/src/lib/components/button";
 import { Notice } from "@/src/lib/components/notice";
+import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import type { Sentence } from "@/src/lib/content/types";
 import { useServices } from "@/src/lib/contexts/services-context";

@@ -1,20 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
-import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { Card } from "@/src/lib/components/card";
 import { IconButton } from "@/src/lib/components/icon-button";
+import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
+import { ScoreBars } from "@/src/lib/components/score-bars";
 import type { RecordingPair } from "@/src/lib/data/progress/course-summary";
 import { getScores, type RecordedSession } from "@/src/lib/data/records";
-import { useLanguage } from "@/src/lib/hooks/use-language";
 import { usePlayback, type PlaybackControls } from "@/src/lib/hooks/audio/use-playback";
+import { useLanguage } from "@/src/lib/hooks/use-language";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 import { SPACING } from "@/src/lib/theme";
-import { ScoreBars } from "@/src/lib/components/score-bars";
-
-/** The window width, in points at the default text size, that two tiles need. */
-const MIN_SIDE_BY_SIDE_WIDTH = 260;
 
 const TIME_FORMAT = { month: "short", day: "numeric", hour: "numeric", minute: "2-digit" } as const;
 
@@ -28,8 +26,7 @@ type Props = {
 export function RecordingComparison({ recordings: { first, last }, subject }: Props): ReactNode {
   const { t } = useTranslation();
   const playback = usePlayback([first.recordingPath, last.recordingPath]);
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = useScreenSize().isWideScreen;
   const isSingle = first.id === last.id;
   const tiles = isSingle
     ? [{ session: first, label: t("common.sources.recording") }]

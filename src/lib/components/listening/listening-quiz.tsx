@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SaveFailureNotice } from "@/src/lib/components/audio-storage/save-failure-notice";
 import { Button } from "@/src/lib/components/button";
 import { IconButton } from "@/src/lib/components/icon-button";
 import type { MascotMood } from "@/src/lib/components/mascot";
 import { MascotMessage } from "@/src/lib/components/mascot-message";
-import { Notice } from "@/src/lib/components/notice";
 import { PlaybackFailureNotice } from "@/src/lib/components/playback/playback-failure-notice";
 import { Screen } from "@/src/lib/components/screen";
 import { Spinner } from "@/src/lib/components/spinner";
 import { getWordText, PAIR_SIDES } from "@/src/lib/content/catalog";
 import type { PairSide } from "@/src/lib/content/types";
-import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import {
   useListeningQuiz,
   type ListeningQuizOptions,
 } from "@/src/lib/hooks/practice/use-listening-quiz";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { SPACING } from "@/src/lib/theme";
 import { ChoiceTile, type ChoiceMark } from "./choice-tile";
 import { TrialProgress } from "./trial-progress";
@@ -86,7 +86,7 @@ export function ListeningQuiz({
         {phase === "failed" && <Button label={t("common.retry")} onPress={quiz.retryAudio} />}
       </View>
       {quiz.hasPlaybackFailed && <PlaybackFailureNotice />}
-      {quiz.hasSaveFailed && <Notice tone="danger" message={t("common.saveFailed")} />}
+      {quiz.retrySave && <SaveFailureNotice onRetry={quiz.retrySave} />}
       <View style={styles.tiles}>
         {PAIR_SIDES.map((side) => (
           <ChoiceTile

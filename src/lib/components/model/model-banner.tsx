@@ -7,12 +7,14 @@ import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 import { SPACING, TONE_COLORS } from "@/src/lib/theme";
 import { DownloadProgress } from "./download-progress";
 
 /** Leads to Setup for as long as practice cannot run. */
 export function ModelBanner(): ReactNode {
   const { colors } = useTheme();
+  const { isWideScreen } = useScreenSize();
   const { isModelReady, failure, title, message } = useModelStatus();
   if (isModelReady) return null;
 
@@ -24,7 +26,9 @@ export function ModelBanner(): ReactNode {
     >
       <Card style={{ backgroundColor: colors[background] }}>
         <View style={styles.row}>
-          <Icon name={failure ? "alert-circle-outline" : "download"} color={foreground} />
+          {isWideScreen && (
+            <Icon name={failure ? "alert-circle-outline" : "download"} color={foreground} />
+          )}
           <View style={styles.text}>
             <AppText variant="heading">{title}</AppText>
             <AppText variant="caption">{message}</AppText>

@@ -1,5 +1,5 @@
-import type { ColorName } from "@/src/lib/theme";
 import type { IconName } from "@/src/lib/components/icon";
+import type { ColorName } from "@/src/lib/theme";
 
 /** Each source keeps one colour and one icon everywhere. Its label is `common.sources.<name>`. */
 export const AUDIO_SOURCE_STYLES = {

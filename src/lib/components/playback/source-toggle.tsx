@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
-import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
 import { Icon } from "@/src/lib/components/icon";
+import { AUDIO_SOURCE_STYLES } from "@/src/lib/components/playback/audio-sources";
+import { ProgressRing } from "@/src/lib/components/progress-ring";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { AudioSource, Comparison } from "@/src/lib/hooks/audio/use-comparison";
-import { RADIUS, SPACING } from "@/src/lib/theme";
-import { MAX_CONTROL_FONT_SCALE } from "@/src/lib/components/recording/control-button";
-import { ProgressRing } from "@/src/lib/components/progress-ring";
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING } from "@/src/lib/theme";
 
 const SOURCES: AudioSource[] = ["native", "recording", "ownVoice"];
 const ICON_SIZE = 22;
@@ -88,7 +87,7 @@ function SourceButton({ comparison, source, disabled, progress }: ButtonProps): 
         variant="label"
         color={foreground}
         isCentered
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       >
         {label}
       </AppText>

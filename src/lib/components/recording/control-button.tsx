@@ -6,10 +6,7 @@ import { Icon, type IconName } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { Comparison } from "@/src/lib/hooks/audio/use-comparison";
-import { RADIUS, SPACING, type ColorName } from "@/src/lib/theme";
-
-/** The controls do not scroll, so large text must leave room for the content above them. */
-export const MAX_CONTROL_FONT_SCALE = 1.3;
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING, type ColorName } from "@/src/lib/theme";
 
 type Props = {
   icon: IconName;
@@ -35,7 +32,7 @@ export function ControlButton(props: Props): ReactNode {
       <View style={[styles.circle, { backgroundColor: colors[isFilled ? color : "surface"] }]}>
         <Icon name={icon} size={26} color={isFilled ? "onAccent" : color} />
       </View>
-      <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -7,8 +7,7 @@ import { Icon, type IconName } from "@/src/lib/components/icon";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import { MAX_RECORDING_SECONDS } from "@/src/lib/practice/recording/capture-speech";
 import type { Recorder, RecorderStatus } from "@/src/lib/practice/recording/recorder";
-import { RADIUS, SPACING, type ColorName } from "@/src/lib/theme";
-import { MAX_CONTROL_FONT_SCALE } from "./control-button";
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING, type ColorName } from "@/src/lib/theme";
 
 type Props = { recorder: Recorder; status: RecorderStatus; hint: string };
 
@@ -58,7 +57,7 @@ function StatusLabel({
         variant="label"
         color={color}
         isCentered
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.text}
       >
         {label}

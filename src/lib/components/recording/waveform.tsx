@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg from "react-native-svg";
 import { clamp } from "@/src/lib/analysis/math";
+import { AnimatedPath } from "@/src/lib/components/animated-path";
 import { useTheme } from "@/src/lib/contexts/theme-context";
 import type { Recorder } from "@/src/lib/practice/recording/recorder";
 import type { ColorName } from "@/src/lib/theme";
-import { AnimatedPath } from "@/src/lib/components/animated-path";
 
 /** One bar covers five levels of 10 ms. */
 const LEVELS_PER_BAR = 5;

@@ -4,13 +4,12 @@ import { StyleSheet, View } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
-import { MAX_CONTROL_FONT_SCALE } from "@/src/lib/components/recording/control-button";
-import { StoppedLabel } from "@/src/lib/components/recording/recording-status";
 import { SourceToggle } from "@/src/lib/components/playback/source-toggle";
+import { StoppedLabel } from "@/src/lib/components/recording/recording-status";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import type { Result } from "@/src/lib/hooks/practice/use-result";
-import { SPACING } from "@/src/lib/theme";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import { MAX_PINNED_FONT_SCALE, SPACING } from "@/src/lib/theme";
 
 /** Long enough to be read, and shorter than a glance at the scores. */
 const STOPPED_BANNER_MS = 1000;
@@ -31,7 +30,7 @@ export function ResultFooter({ result }: { result: Result }): ReactNode {
           variant="caption"
           color="warning"
           isCentered
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {warning}
         </AppText>
@@ -46,12 +45,14 @@ export function ResultFooter({ result }: { result: Result }): ReactNode {
           icon="microphone"
           label={t("recording.tryAgain")}
           onPress={result.retryAttempt}
+          maxFontScale={MAX_PINNED_FONT_SCALE}
           style={styles.action}
         />
         <Button
           variant={isReading ? "primary" : "secondary"}
           label={t("result.next")}
           onPress={result.openWordPractice}
+          maxFontScale={MAX_PINNED_FONT_SCALE}
           style={styles.action}
         />
         <StoppedBanner />

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
+import { Legend } from "@/src/lib/components/legend";
 import { Mascot } from "@/src/lib/components/mascot";
 import type { Sentence } from "@/src/lib/content/types";
 import { usePlayingWordIndex, type Comparison } from "@/src/lib/hooks/audio/use-comparison";
-import { useTallScreen } from "@/src/lib/hooks/use-tall-screen";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 import { listPhrases } from "@/src/lib/practice/sentence-words";
 import { SPACING } from "@/src/lib/theme";
-import { Legend } from "@/src/lib/components/legend";
 import { ENDING_ICONS, MarkedPhrase, STRESS_MARK_SIZE } from "./marked-phrase";
 
 type Props = { sentence: Sentence; comparison: Comparison; canPlay: boolean };
@@ -18,7 +18,7 @@ type Props = { sentence: Sentence; comparison: Comparison; canPlay: boolean };
 export function SentenceCard({ sentence, comparison, canPlay }: Props): ReactNode {
   const { t } = useTranslation();
   const playingWordIndex = usePlayingWordIndex(comparison);
-  const isTallScreen = useTallScreen();
+  const { isTallScreen } = useScreenSize();
   const phrases = listPhrases(sentence.words);
   const endings =
     phrases.length > 1 ? (["pause", sentence.finalTone] as const) : [sentence.finalTone];

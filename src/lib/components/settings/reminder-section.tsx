@@ -6,8 +6,8 @@ import { SwitchRow } from "@/src/lib/components/list-row";
 import { ListSection } from "@/src/lib/components/list-section";
 import { Notice } from "@/src/lib/components/notice";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import type { ReminderTime } from "@/src/lib/data/settings";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import { ReminderTimeRow } from "./reminder-time-row";
 
 /** In the evening most learners are at home, where they can speak aloud. */

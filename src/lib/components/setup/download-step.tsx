@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
 import { StackHeader } from "@/src/lib/components/headers";
-import { navigateBack } from "@/src/lib/components/navigation";
-import { Mascot, type MascotMood } from "@/src/lib/components/mascot";
+import type { MascotMood } from "@/src/lib/components/mascot";
+import { MascotMessage } from "@/src/lib/components/mascot-message";
 import { CellularSheet } from "@/src/lib/components/model/cellular-sheet";
 import { DownloadProgress } from "@/src/lib/components/model/download-progress";
 import { ModelAdvice } from "@/src/lib/components/model/model-advice";
+import { navigateBack } from "@/src/lib/components/navigation";
 import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { useModelStatus } from "@/src/lib/hooks/audio/use-model-status";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { SPACING } from "@/src/lib/theme";
 import type { ModelDownloadState } from "@/src/lib/voice/download/download-state";
 
@@ -29,24 +29,20 @@ const MASCOT_MOODS: Record<ModelDownloadState["status"], MascotMood> = {
 export function DownloadStep(): ReactNode {
   const { t } = useTranslation();
   const { status, progress, title, message } = useModelStatus();
+  const hasFailed = status === "failed";
   // The notice announces a failure.
-  useAnnouncement(status === "failed" ? null : title);
+  useAnnouncement(hasFailed ? null : title);
   return (
     <Screen header={<StackHeader title={t("model.title")} />} footer={<DownloadActions />}>
       <View style={styles.status}>
-        <View style={styles.mascot}>
-          <Mascot mood={MASCOT_MOODS[status]} />
+        <View>
+          <MascotMessage
+            mood={MASCOT_MOODS[status]}
+            title={title}
+            message={hasFailed ? undefined : message}
+          />
         </View>
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        {status === "failed" ? (
-          <Notice tone="danger" message={message} />
-        ) : (
-          <AppText color="textMuted" isCentered>
-            {message}
-          </AppText>
-        )}
+        {hasFailed && <Notice tone="danger" message={message} />}
         {progress !== null && (
           <Card>
             <DownloadProgress />
@@ -91,6 +87,5 @@ function DownloadActions(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg },
-  mascot: { alignItems: "center" },
+  status: { flexGrow: 1, justifyContent: "center", gap: SPACING.md },
 });

@@ -4,21 +4,21 @@ import { Button } from "@/src/lib/components/button";
 import { ButtonRow } from "@/src/lib/components/button-row";
 import { Card } from "@/src/lib/components/card";
 import { MascotMessage } from "@/src/lib/components/mascot-message";
-import { navigateBack } from "@/src/lib/components/navigation";
 import { ModelAdvice } from "@/src/lib/components/model/model-advice";
+import { NameField } from "@/src/lib/components/name-field";
+import { navigateBack } from "@/src/lib/components/navigation";
 import { Notice } from "@/src/lib/components/notice";
 import { Screen } from "@/src/lib/components/screen";
 import { ConsentSection } from "@/src/lib/components/settings/consent-section";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useTallScreen } from "@/src/lib/hooks/use-tall-screen";
 import { useWelcomeForm } from "@/src/lib/hooks/settings/use-welcome-form";
-import { NameField } from "@/src/lib/components/name-field";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 
 export function WelcomeStep(): ReactNode {
   const { t } = useTranslation();
   const { startDownload } = useServices().modelDownload;
   const form = useWelcomeForm();
-  const isTallScreen = useTallScreen();
+  const { isTallScreen } = useScreenSize();
   const footer = (
     <>
       {form.hasSaveFailed && <Notice tone="danger" message={t("common.saveFailed")} />}

@@ -7,8 +7,8 @@ import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import type { Sound } from "@/src/lib/content/types";
 import { useTheme } from "@/src/lib/contexts/theme-context";
-import { useSoundTip } from "@/src/lib/hooks/use-content-text";
 import type { WordPlayer } from "@/src/lib/hooks/audio/use-word-player";
+import { useSoundTip } from "@/src/lib/hooks/use-content-text";
 import { MIN_TARGET_SIZE, RADIUS, SPACING, TONE_COLORS } from "@/src/lib/theme";
 import { PlayWordButton } from "./play-buttons";
 

@@ -3,15 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Mascot } from "@/src/lib/components/mascot";
-import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import type { DayPlan } from "@/src/lib/data/records";
+import { useSettings } from "@/src/lib/hooks/settings/use-settings";
 import { useDateFormat } from "@/src/lib/hooks/use-date-format";
+import { useScreenSize } from "@/src/lib/hooks/use-screen-size";
 import { SPACING } from "@/src/lib/theme";
 
 export function Greeting({ plan }: { plan: DayPlan }): ReactNode {
   const { t } = useTranslation();
   const formatDate = useDateFormat("full");
   const name = useSettings().displayName;
+  const { isWideScreen } = useScreenSize();
   const greeting = plan.completed ? "doneGreeting" : "greeting";
   return (
     <View style={styles.row}>
@@ -23,7 +25,7 @@ export function Greeting({ plan }: { plan: DayPlan }): ReactNode {
           {name === null ? t(`today.${greeting}`) : t(`today.${greeting}WithName`, { name })}
         </AppText>
       </View>
-      <Mascot mood={plan.completed ? "cheering" : "singing"} width={100} />
+      {isWideScreen && <Mascot mood={plan.completed ? "cheering" : "singing"} width={100} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import uuid from "react-native-uuid";
+import type { RepositoryContext } from "@/src/lib/data/repository-context";
 import type { DateKey } from "@/src/lib/device/clock";
 import type { Database } from "@/src/lib/device/database";
 import { AUDIO_CACHE_DIRECTORY } from "./file-transactions";
-import type { RepositoryContext } from "@/src/lib/data/repository-context";
 import { isAnySourceExcluded } from "./voice-profile";
 
 type AudioCacheEntry = {

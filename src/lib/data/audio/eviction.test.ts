@@ -1,3 +1,6 @@
+import { hasRecording, type Session } from "@/src/lib/data/records";
+import type { NewSession } from "@/src/lib/data/sessions";
+import type { Storage } from "@/src/lib/data/storage";
 import { expectConsistentStorage } from "@/test/storage-invariants";
 import {
   allocateMegabytes,
@@ -5,9 +8,6 @@ import {
   createTestStorage,
   saveTestSession,
 } from "@/test/test-storage";
-import { hasRecording, type Session } from "@/src/lib/data/records";
-import type { NewSession } from "@/src/lib/data/sessions";
-import type { Storage } from "@/src/lib/data/storage";
 
 const NOT_MEASURED = { status: "not_measured" } as const;
 

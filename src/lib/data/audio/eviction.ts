@@ -1,5 +1,5 @@
-import type { Database, SqlValue } from "@/src/lib/device/database";
 import { readSettings, type QuotaMB } from "@/src/lib/data/settings";
+import type { Database, SqlValue } from "@/src/lib/device/database";
 
 /** Decimal, as in the storage settings of both platforms. */
 export const BYTES_PER_MEGABYTE = 1_000_000;

@@ -1,3 +1,4 @@
+import { openStorage, type Storage } from "@/src/lib/data/storage";
 import { createFaultInjector, type Fault } from "@/test/fakes/fault-injector";
 import { expectConsistentStorage } from "@/test/storage-invariants";
 import {
@@ -7,7 +8,6 @@ import {
   saveTestTrial,
   type TestStorage,
 } from "@/test/test-storage";
-import { openStorage, type Storage } from "@/src/lib/data/storage";
 
 jest.mock("@/src/lib/logger");
 

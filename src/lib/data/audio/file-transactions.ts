@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
+import type { SerializedDatabase, TransactionTask } from "@/src/lib/data/serialized-database";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { logError } from "@/src/lib/logger";
-import type { SerializedDatabase, TransactionTask } from "@/src/lib/data/serialized-database";
 import { allocateSpaceReserve, retryWithSpaceReserve } from "./space-reserve";
 
 export const RECORDING_DIRECTORY = "recordings";

@@ -1,11 +1,11 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import type { Session } from "@/src/lib/data/records";
+import { openStorage, type Storage } from "@/src/lib/data/storage";
 import { createFakeDatabase } from "@/test/fakes/fake-database";
 import { expectConsistentStorage, listStoredPaths } from "@/test/storage-invariants";
 import { createTestStorage, saveTestSession } from "@/test/test-storage";
-import type { Session } from "@/src/lib/data/records";
-import { openStorage, type Storage } from "@/src/lib/data/storage";
 
 const BYTES = new Uint8Array(100);
 

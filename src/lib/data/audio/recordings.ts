@@ -1,5 +1,8 @@
-import type { DateKey } from "@/src/lib/device/clock";
 import { createChangeNotifier } from "@/src/lib/data/change-notifier";
+import type { RepositoryContext } from "@/src/lib/data/repository-context";
+import type { TransactionTask } from "@/src/lib/data/serialized-database";
+import { writeSettings, type QuotaMB, type SettingsRepository } from "@/src/lib/data/settings";
+import type { DateKey } from "@/src/lib/device/clock";
 import {
   BYTES_PER_MEGABYTE,
   evictToQuota,
@@ -8,9 +11,6 @@ import {
   removeRecordings,
   type EvictionPlan,
 } from "./eviction";
-import type { RepositoryContext } from "@/src/lib/data/repository-context";
-import type { TransactionTask } from "@/src/lib/data/serialized-database";
-import { writeSettings, type QuotaMB, type SettingsRepository } from "@/src/lib/data/settings";
 import { excludeFromVoice } from "./voice-profile";
 
 /** `usedBytes` exceeds `quotaBytes` only when nothing but protected recordings remains. */

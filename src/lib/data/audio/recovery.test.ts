@@ -1,8 +1,8 @@
+import { openStorage } from "@/src/lib/data/storage";
 import { createFakeDatabase } from "@/test/fakes/fake-database";
 import { createFaultInjector } from "@/test/fakes/fault-injector";
 import { expectConsistentStorage, listStoredPaths } from "@/test/storage-invariants";
 import { createTestStorage, saveTestSession } from "@/test/test-storage";
-import { openStorage } from "@/src/lib/data/storage";
 
 jest.mock("@/src/lib/logger");
 

@@ -1,10 +1,10 @@
 import uuid from "react-native-uuid";
-import type { Database, SqlValue } from "@/src/lib/device/database";
-import { evictToQuota } from "./eviction";
-import { VOICE_PROFILE_DIRECTORY } from "./file-transactions";
 import type { RecordedSession } from "@/src/lib/data/records";
 import type { RepositoryContext } from "@/src/lib/data/repository-context";
 import { queryRecordedReadings } from "@/src/lib/data/session-queries";
+import type { Database, SqlValue } from "@/src/lib/device/database";
+import { evictToQuota } from "./eviction";
+import { VOICE_PROFILE_DIRECTORY } from "./file-transactions";
 
 type StoredVoiceProfile = {
   id: string;

@@ -1,8 +1,8 @@
 import type { Scores } from "@/src/lib/analysis/types";
-import type { Database } from "@/src/lib/device/database";
-import type { TrialCounts } from "./listening";
 import { getScores, type NullableScores, type RecordedSession } from "@/src/lib/data/records";
 import { queryRecordedReadings } from "@/src/lib/data/session-queries";
+import type { Database } from "@/src/lib/device/database";
+import type { TrialCounts } from "./listening";
 
 /** A week of days evens out easy and hard sentences. */
 const AVERAGED_DAY_COUNT = 7;

@@ -1,7 +1,7 @@
-import type { DateKey } from "@/src/lib/device/clock";
-import type { Database } from "@/src/lib/device/database";
 import type { DayPlan } from "@/src/lib/data/records";
 import type { RepositoryContext } from "@/src/lib/data/repository-context";
+import type { DateKey } from "@/src/lib/device/clock";
+import type { Database } from "@/src/lib/device/database";
 
 export interface DayPlanRepository {
   /** A stored plan for today's date always wins, whatever the clock did in between. */

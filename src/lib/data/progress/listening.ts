@@ -1,8 +1,8 @@
 import uuid from "react-native-uuid";
-import type { DateKey } from "@/src/lib/device/clock";
-import type { Database } from "@/src/lib/device/database";
 import type { ChoiceTrial, Session } from "@/src/lib/data/records";
 import type { RepositoryContext } from "@/src/lib/data/repository-context";
+import type { DateKey } from "@/src/lib/device/clock";
+import type { Database } from "@/src/lib/device/database";
 import { addPracticeDate } from "./streak";
 
 type NewChoiceTrial = Omit<ChoiceTrial, "id" | "sessionId" | "correct">;

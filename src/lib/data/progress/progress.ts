@@ -1,10 +1,10 @@
 import type { Scores } from "@/src/lib/analysis/types";
+import { getScores, type DayPlan, type NullableScores } from "@/src/lib/data/records";
+import type { RepositoryContext } from "@/src/lib/data/repository-context";
 import type { DateKey } from "@/src/lib/device/clock";
 import type { SqlValue } from "@/src/lib/device/database";
 import { readCourseSummary, type CourseSummary } from "./course-summary";
 import type { TrialCounts } from "./listening";
-import { getScores, type DayPlan, type NullableScores } from "@/src/lib/data/records";
-import type { RepositoryContext } from "@/src/lib/data/repository-context";
 import { readPracticeDates, readStreak, type Streak } from "./streak";
 
 /** The totals of a day plan, its later reviews included. */

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { createTestStorage, saveTestSession } from "@/test/test-storage";
 import { addDaysToDateKey } from "@/src/lib/data/date-keys";
+import { createTestStorage, saveTestSession } from "@/test/test-storage";
 
 test("the streak lasts while today is open, and ends after a missed day", async () => {
   const { storage, clock } = await createTestStorage();

@@ -1,6 +1,6 @@
+import { addDaysToDateKey, countDaysBetween, listWeekDateKeys } from "@/src/lib/data/date-keys";
 import type { DateKey } from "@/src/lib/device/clock";
 import type { Database } from "@/src/lib/device/database";
-import { addDaysToDateKey, countDaysBetween, listWeekDateKeys } from "@/src/lib/data/date-keys";
 
 /** A date is practiced after a reading of any day's sentence, or a finished listening review. */
 export type Streak = {

@@ -24,16 +24,16 @@ export function usePlayback(preloadedPaths: (string | null | undefined)[] = []):
   const playingPath = useStore(playback.store, (state) => state.playingPath);
   const [failedPath, setFailedPath] = useState<string | null>(null);
   /** Aborts this screen's latest sound. Null while the screen is hidden. */
-  const soundRef = useRef<AbortController | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
   const serializedPaths = JSON.stringify(preloadedPaths.filter(Boolean));
 
   // A layout effect runs before any effect that starts a sound on arrival.
   useLayoutEffect(() => {
     if (!isFocused) return;
-    soundRef.current = new AbortController();
+    controllerRef.current = new AbortController();
     return () => {
-      soundRef.current?.abort();
-      soundRef.current = null;
+      controllerRef.current?.abort();
+      controllerRef.current = null;
     };
   }, [isFocused]);
 
@@ -43,9 +43,9 @@ export function usePlayback(preloadedPaths: (string | null | undefined)[] = []):
 
   const playFile = useCallback(
     async (path: string, options?: Options): Promise<PlaybackOutcome> => {
-      if (soundRef.current === null) return "stopped";
-      soundRef.current = new AbortController();
-      const { signal } = soundRef.current;
+      if (controllerRef.current === null) return "stopped";
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
       setFailedPath(null);
       const outcome = await playback.playFile(path, { ...options, signal });
       if (outcome === "failed") {
@@ -57,7 +57,7 @@ export function usePlayback(preloadedPaths: (string | null | undefined)[] = []):
     [playback, statistics],
   );
 
-  const stopPlayback = useCallback(() => soundRef.current?.abort(), []);
+  const stopPlayback = useCallback(() => controllerRef.current?.abort(), []);
 
   function togglePlayback(path: string, options?: Options): void {
     if (path === playingPath) stopPlayback();

@@ -4,14 +4,14 @@ import { getWordText } from "@/src/lib/content/catalog";
 import type { PairSide } from "@/src/lib/content/types";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { ChoiceTrial } from "@/src/lib/data/records";
+import { useClip, type ClipState } from "@/src/lib/hooks/audio/use-clip";
+import { usePlayback } from "@/src/lib/hooks/audio/use-playback";
 import { logRejection } from "@/src/lib/logger";
 import {
   listWordUtterances,
   preferReadyVoice,
   type ListeningTrial,
 } from "@/src/lib/practice/listening/listening-trials";
-import { useClip, type ClipState } from "@/src/lib/hooks/audio/use-clip";
-import { usePlayback } from "@/src/lib/hooks/audio/use-playback";
 
 export type ListeningQuizOptions = Pick<ChoiceTrial, "source" | "dateKey"> & {
   trials: ListeningTrial[];
@@ -27,7 +27,8 @@ type ListeningQuiz = {
   chosenSide: PairSide | null;
   audioStatus: ClipState["status"];
   retryAudio: () => void;
-  hasSaveFailed: boolean;
+  /** Set while the save of the latest answer has failed. */
+  retrySave: (() => void) | null;
   hasPlaybackFailed: boolean;
   /** Answers the trial. Once it is answered, plays that word for comparison. */
   selectSide: (side: PairSide) => void;
@@ -43,6 +44,7 @@ export function useListeningQuiz(options: ListeningQuizOptions): ListeningQuiz {
   const [chosenSides, setChosenSides] = useState<PairSide[]>([]);
   /** State would lag behind a second tap in the same frame. */
   const answeredCountRef = useRef(0);
+  const advancedCountRef = useRef(0);
   const clips = { A: useClip({ ...trial, side: "A" }), B: useClip({ ...trial, side: "B" }) };
   const { playFile, failedPath } = usePlayback([clips.A.path, clips.B.path]);
   const trialSave = useMutation({ mutationFn: storage.listening.saveTrial });
@@ -81,6 +83,8 @@ export function useListeningQuiz(options: ListeningQuizOptions): ListeningQuiz {
   }
 
   function advanceTrial(): void {
+    if (advancedCountRef.current > trialIndex) return;
+    advancedCountRef.current += 1;
     if (trialIndex === trials.length - 1) return onFinish(results.filter(Boolean).length);
     setTrialIndex(trialIndex + 1);
     setTrial(preferReadyVoice(trials[trialIndex + 1], audioLibrary));
@@ -93,7 +97,7 @@ export function useListeningQuiz(options: ListeningQuizOptions): ListeningQuiz {
     chosenSide: chosenSides[trialIndex] ?? null,
     audioStatus: clips.A.status === "ready" ? clips.B.status : clips.A.status,
     retryAudio: () => Object.values(clips).forEach((clip) => clip.retry()),
-    hasSaveFailed: trialSave.isError,
+    retrySave: trialSave.isError ? () => trialSave.mutate(trialSave.variables) : null,
     hasPlaybackFailed: failedPath !== null,
     selectSide,
     replayWord: () => playSide(trial.side),

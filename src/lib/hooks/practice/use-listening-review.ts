@@ -2,13 +2,13 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanst
 import { useState } from "react";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { DateKey } from "@/src/lib/device/clock";
+import { useStoredSnapshot } from "@/src/lib/hooks/use-stored-data";
 import {
   listReviewItems,
   planReviewTrials,
   type ListeningTrial,
 } from "@/src/lib/practice/listening/listening-trials";
 import { finishListeningReview } from "@/src/lib/practice/listening/review-schedule";
-import { useStoredSnapshot } from "@/src/lib/hooks/use-stored-data";
 
 type ListeningReview = {
   dateKey: DateKey;

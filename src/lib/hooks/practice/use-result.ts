@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { isSaving, type Attempt } from "@/src/lib/practice/recording/attempts";
-import type { Rendition } from "@/src/lib/voice/own-voice";
 import { useAutoplay } from "@/src/lib/hooks/audio/use-autoplay";
 import { useClip } from "@/src/lib/hooks/audio/use-clip";
 import { useComparison, type Comparison } from "@/src/lib/hooks/audio/use-comparison";
 import { useRendition } from "@/src/lib/hooks/audio/use-rendition";
+import { isSaving, type Attempt } from "@/src/lib/practice/recording/attempts";
+import type { Rendition } from "@/src/lib/voice/own-voice";
 
 export type Result = {
   comparison: Comparison;

@@ -2,10 +2,10 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
 import { useServices } from "@/src/lib/contexts/services-context";
-import type { Recorder, RecorderStatus } from "@/src/lib/practice/recording/recorder";
 import { useAutoplay } from "@/src/lib/hooks/audio/use-autoplay";
 import { useClip, type ClipState } from "@/src/lib/hooks/audio/use-clip";
 import { useComparison, type Comparison } from "@/src/lib/hooks/audio/use-comparison";
+import type { Recorder, RecorderStatus } from "@/src/lib/practice/recording/recorder";
 import { useRecorder } from "./use-recorder";
 
 type SentencePractice = {

@@ -3,12 +3,12 @@ import { useState } from "react";
 import type { PairSide } from "@/src/lib/content/types";
 import { usePracticeDay } from "@/src/lib/contexts/practice-day-context";
 import { useServices } from "@/src/lib/contexts/services-context";
-import type { Attempt } from "@/src/lib/practice/recording/attempts";
-import type { Recorder, RecorderStatus } from "@/src/lib/practice/recording/recorder";
-import { useAttempt } from "./use-attempt";
 import { useAutoplay } from "@/src/lib/hooks/audio/use-autoplay";
 import { useClip, type ClipState } from "@/src/lib/hooks/audio/use-clip";
 import { useComparison, type Comparison } from "@/src/lib/hooks/audio/use-comparison";
+import type { Attempt } from "@/src/lib/practice/recording/attempts";
+import type { Recorder, RecorderStatus } from "@/src/lib/practice/recording/recorder";
+import { useAttempt } from "./use-attempt";
 import { useRecorder } from "./use-recorder";
 
 type WordPractice = {

@@ -2,11 +2,11 @@ import { useMutation, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { EvictionPlan } from "@/src/lib/data/audio/eviction";
-import type { DaySummary } from "@/src/lib/data/progress/progress";
 import type { AudioUsage, RecordingRepository } from "@/src/lib/data/audio/recordings";
+import type { DaySummary } from "@/src/lib/data/progress/progress";
 import type { QuotaMB } from "@/src/lib/data/settings";
-import { useSettings } from "./use-settings";
 import { useStoredData } from "@/src/lib/hooks/use-stored-data";
+import { useSettings } from "./use-settings";
 
 /** A change that deletes audio, and so waits for the learner's confirmation. */
 export type Deletion =

@@ -3,9 +3,9 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { useSettings } from "@/src/lib/hooks/settings/use-settings";
+import { useTodayKey } from "@/src/lib/hooks/use-today-key";
 import { logRejection } from "@/src/lib/logger";
 import { listReminderDates } from "@/src/lib/practice/reminder-dates";
-import { useTodayKey } from "@/src/lib/hooks/use-today-key";
 
 /** Keeps the scheduled reminders in step with their time, the language and today's progress. */
 export function useReminderSchedule(): void {

@@ -39,7 +39,7 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
   const preloadRequests = new Set<string[]>();
   // No player may be released while it plays, or while the microphone uses the audio session.
   const runExclusively = pLimit(1);
-  let currentSound = new AbortController();
+  let currentController = new AbortController();
   let isAppActive = true;
   let suspensionCount = 0;
 
@@ -94,7 +94,7 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
 
   appLifecycle.subscribe((state) => {
     isAppActive = state === "active";
-    if (!isAppActive) currentSound.abort();
+    if (!isAppActive) currentController.abort();
     schedulePoolUpdate();
   });
 
@@ -103,12 +103,12 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
 
     async playFile(path, { startSeconds = 0, endSeconds, rate = 1, signal } = {}) {
       if (suspensionCount > 0 || !isAppActive || signal?.aborted) return "stopped";
-      currentSound.abort();
-      const sound = new AbortController();
-      currentSound = sound;
-      signal?.addEventListener("abort", () => sound.abort());
+      currentController.abort();
+      const controller = new AbortController();
+      currentController = controller;
+      signal?.addEventListener("abort", () => controller.abort());
       store.setState({ playingPath: path, positionSeconds: startSeconds });
-      const options = { startSeconds, rate, signal: sound.signal };
+      const options = { startSeconds, rate, signal: controller.signal };
       try {
         return await runExclusively(() =>
           endSeconds === undefined
@@ -119,7 +119,7 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
         logError("Playback failed", error);
         return "failed";
       } finally {
-        if (currentSound === sound) store.setState({ playingPath: null });
+        if (currentController === controller) store.setState({ playingPath: null });
       }
     },
 
@@ -135,7 +135,7 @@ export function createPlayback({ audioOutput, files, appLifecycle }: Dependencie
 
     suspendPlayback() {
       suspensionCount += 1;
-      currentSound.abort();
+      currentController.abort();
       return new Promise((onSuspended) => {
         void runExclusively(
           () =>

@@ -12,12 +12,12 @@ import type { Storage } from "@/src/lib/data/storage";
 import type { Clock } from "@/src/lib/device/clock";
 import type { FileStore } from "@/src/lib/device/file-store";
 import { logError, logRejection } from "@/src/lib/logger";
+import type { PracticeDay } from "@/src/lib/practice/practice-day";
+import type { Recognition } from "@/src/lib/practice/recognition/recognition";
 import type { Statistics } from "@/src/lib/statistics/statistics";
 import type { AudioLibrary } from "@/src/lib/voice/audio-library";
 import type { OwnVoice } from "@/src/lib/voice/own-voice";
 import { buildFeedback, formatTipCode, loadFeedbackHistory, type Feedback } from "./feedback";
-import type { PracticeDay } from "@/src/lib/practice/practice-day";
-import type { Recognition } from "@/src/lib/practice/recognition/recognition";
 import type { Recorder } from "./recorder";
 import { createReferenceLoader } from "./reference-loader";
 

@@ -1,11 +1,11 @@
 import { createRecordingAnalyzer } from "@/src/lib/analysis/recording-analyzer";
+import { createPlayback } from "@/src/lib/practice/playback/playback";
 import { createFakeAppLifecycle } from "@/test/fakes/fake-app-lifecycle";
 import { createFakeAudioOutput } from "@/test/fakes/fake-audio-output";
 import { createFakeFileStore } from "@/test/fakes/fake-file-store";
 import { createFakeMicrophone } from "@/test/fakes/fake-microphone";
 import { createRoomNoise, loadReading } from "@/test/microphone-input";
 import { STALL_TIMEOUT_MS } from "./capture-speech";
-import { createPlayback } from "@/src/lib/practice/playback/playback";
 import { createRecorder, type RecorderStatus } from "./recorder";
 
 jest.mock("@/src/lib/logger");

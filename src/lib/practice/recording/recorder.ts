@@ -4,9 +4,9 @@ import type { InputProgress, RecordingAnalysis, RecordingAnalyzer } from "@/src/
 import type { AppLifecycle } from "@/src/lib/device/app-lifecycle";
 import type { Microphone } from "@/src/lib/device/microphone";
 import { logError } from "@/src/lib/logger";
-import { captureSpeech } from "./capture-speech";
 import type { Playback } from "@/src/lib/practice/playback/playback";
 import type { Recognition } from "@/src/lib/practice/recognition/recognition";
+import { captureSpeech } from "./capture-speech";
 
 /** A stop within this much audio is the second half of a double tap, and not an attempt. */
 const DOUBLE_TAP_SECONDS = 0.3;

@@ -1,8 +1,8 @@
 import type { ModelAsset } from "@/src/lib/data/model-asset";
 import type { FileStore } from "@/src/lib/device/file-store";
+import type { ModelManifest } from "@/src/lib/voice/model-manifest";
 import type { DownloadFailure } from "./download-error";
 import { deleteUnusableModelFiles, getModelPath, getPartialPath } from "./model-files";
-import type { ModelManifest } from "@/src/lib/voice/model-manifest";
 
 export type ModelDownloadState = {
   /** Whether practice can run. It stays true throughout a re-download, whatever its `status`. */

@@ -9,18 +9,18 @@ import type { KeepAwake } from "@/src/lib/device/keep-awake";
 import type { ConnectionType, Network } from "@/src/lib/device/network";
 import { logError, logRejection } from "@/src/lib/logger";
 import type { Statistics } from "@/src/lib/statistics/statistics";
+import type { ModelManifest } from "@/src/lib/voice/model-manifest";
+import type { Synth } from "@/src/lib/voice/synth";
 import { DownloadError } from "./download-error";
-import { createTimeLeftEstimator } from "./time-left";
-import { getModelPath, getPartialPath, isModelIntact } from "./model-files";
 import {
   createModelAsset,
   getIdleStatus,
   restoreDownloadState,
   type ModelDownloadState,
 } from "./download-state";
+import { getModelPath, getPartialPath, isModelIntact } from "./model-files";
+import { createTimeLeftEstimator } from "./time-left";
 import { transferModel } from "./transfer-model";
-import type { ModelManifest } from "@/src/lib/voice/model-manifest";
-import type { Synth } from "@/src/lib/voice/synth";
 
 export interface ModelDownload {
   store: StoreApi<ModelDownloadState>;

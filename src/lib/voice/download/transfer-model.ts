@@ -1,8 +1,8 @@
 import { HttpStatusError, type Downloader } from "@/src/lib/device/downloader";
 import type { FileStore } from "@/src/lib/device/file-store";
+import type { ModelManifest } from "@/src/lib/voice/model-manifest";
 import { DownloadError } from "./download-error";
 import { getChunkPath, getPartialPath } from "./model-files";
-import type { ModelManifest } from "@/src/lib/voice/model-manifest";
 
 /** The free space that a new download needs, which leaves room for recordings. */
 export const REQUIRED_FREE_BYTES = 600_000_000;
