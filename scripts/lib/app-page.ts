@@ -1,9 +1,6 @@
-import { readFileSync } from "node:fs";
 import type { Browser, BrowserContextOptions, Locator, Page } from "playwright-core";
 import en from "@/locales/en.json";
 import ko from "@/locales/ko.json";
-import { getDurationSeconds } from "@/src/lib/analysis/pcm";
-import { decodeWav } from "@/src/lib/analysis/wav";
 import { DAILY_TRIAL_COUNT } from "@/src/lib/practice/listening/listening-trials";
 import { STARTUP_TIMEOUT_MS } from "./development-app";
 
@@ -23,9 +20,9 @@ export type AppPage = {
   pressControl(name: string | RegExp, role?: Role): Promise<void>;
   completeSetup(): Promise<void>;
   answerTrials(word: string): Promise<void>;
-  /** Records for as long as the microphone's WAV file lasts. */
-  recordSpeech(microphonePath: string): Promise<void>;
-  recordWords(microphonePath: string): Promise<void>;
+  /** Records the microphone's WAV file, until the silence after it stops the recording. */
+  recordSpeech(): Promise<void>;
+  recordWords(): Promise<void>;
 };
 
 export async function openAppPage(
@@ -52,13 +49,10 @@ export async function openAppPage(
       .first();
   const pressControl: AppPage["pressControl"] = (name, role) => findControl(name, role).click();
 
-  async function recordSpeech(microphonePath: string): Promise<void> {
+  async function recordSpeech(): Promise<void> {
     await pressControl(text.recording.record);
-    await page.getByText(text.recording.running.split("{{")[0]).waitFor();
-    await page.waitForTimeout(
-      1000 * getDurationSeconds(decodeWav(readFileSync(microphonePath))) + 300,
-    );
-    await pressControl(text.recording.stop);
+    await findControl(text.recording.stop).waitFor();
+    await findControl(text.recording.stop).waitFor({ state: "hidden" });
   }
 
   return {
@@ -78,9 +72,9 @@ export async function openAppPage(
       }
     },
     recordSpeech,
-    async recordWords(microphonePath) {
+    async recordWords() {
       for (const nextLabel of [text.words.next, text.words.finish]) {
-        await recordSpeech(microphonePath);
+        await recordSpeech();
         await pressControl(nextLabel);
       }
     },

@@ -17,7 +17,13 @@ export async function startDevelopmentApp(): Promise<DevelopmentApp> {
   const url = `http://localhost:${port}`;
   const server = spawn("npm", ["run", "dev", "--", "--port", String(port)], {
     cwd: path.join(__dirname, "../.."),
-    env: { ...process.env, NODE_ENV: "development", BROWSER: "none", EXPO_UNSTABLE_HEADLESS: "1" },
+    env: {
+      ...process.env,
+      NODE_ENV: "development",
+      BROWSER: "none",
+      CI: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+    },
     stdio: ["ignore", "ignore", "inherit"],
     // Its own process group, so that one signal also stops Metro and the inference server.
     detached: true,

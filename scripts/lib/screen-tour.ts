@@ -5,12 +5,10 @@ import type { AppPage } from "./app-page";
 /** Longer than the app's transitions and entering animations. */
 const SETTLE_MS = 1_200;
 
-type Day = { pair: Pair; microphonePath: string };
-
 /** Goes from the first launch through a whole day and every other screen, and reports each. */
 export async function visitEveryScreen(
   app: AppPage,
-  { pair, microphonePath }: Day,
+  pair: Pair,
   onScreen: (name: string) => Promise<void>,
 ): Promise<void> {
   const { page, text, pressControl } = app;
@@ -35,12 +33,12 @@ export async function visitEveryScreen(
   await reportScreen("listen", pair.wordA);
   await app.answerTrials(pair.wordA);
   await reportScreen("sentence", text.playback.listen);
-  await app.recordSpeech(microphonePath);
+  await app.recordSpeech();
   await reportScreen("result", text.common.sources.ownVoice);
   await visitPage("compare", new RegExp(text.result.soundLink.replace("{{sounds}}", ".+")));
   await pressControl(text.result.next);
   await reportScreen("words", text.recording.record);
-  await app.recordWords(microphonePath);
+  await app.recordWords();
   await reportScreen("done", text.done.backToToday);
   await pressControl(text.done.backToToday);
   await visitPage("review", new RegExp(`^${text.listening.review.title}`));

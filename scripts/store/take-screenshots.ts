@@ -40,7 +40,7 @@ export async function takeScreenshots(appUrl: string): Promise<void> {
   for (const { directory, ...options } of LISTINGS) {
     const url = `${appUrl}/?sampleDays=${SAMPLE_DAY_COUNT}`;
     const app = await openAppPage(browser, url, options);
-    await visitEveryScreen(app, { pair, microphonePath: MICROPHONE_PATH }, async (name) => {
+    await visitEveryScreen(app, pair, async (name) => {
       if (!SCREEN_NAMES.includes(name)) return;
       const fileName = `${SCREEN_NAMES.indexOf(name) + 1}-${name}.png`;
       await app.page.screenshot({ path: `fastlane/metadata/${directory}/${fileName}` });

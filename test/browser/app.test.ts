@@ -55,7 +55,7 @@ describe("a first day on the real model, with a WAV file as the microphone", () 
     await app.completeSetup();
     await pressControl("Start");
     await app.answerTrials(FIRST_PAIR.wordA);
-    await app.recordSpeech(MICROPHONE_PATH);
+    await app.recordSpeech();
     const scores = page.getByLabel(/out of 100/);
     await scores.first().waitFor();
     scoreLabels = await scores.evaluateAll((elements) =>
@@ -64,7 +64,7 @@ describe("a first day on the real model, with a WAV file as the microphone", () 
 
     playedUrls = await playEverySource(app);
     await pressControl("Next: words");
-    await app.recordWords(MICROPHONE_PATH);
+    await app.recordWords();
     await pressControl("Back to Today");
   }, STARTUP_TIMEOUT_MS);
 
@@ -104,15 +104,9 @@ test.each([
       reducedMotion: "reduce",
     });
     const faults: string[] = [];
-    await visitEveryScreen(
-      app,
-      { pair: FIRST_PAIR, microphonePath: MICROPHONE_PATH },
-      async (name) => {
-        faults.push(
-          ...(await listAccessibilityFaults(app.page)).map((fault) => `${name}: ${fault}`),
-        );
-      },
-    );
+    await visitEveryScreen(app, FIRST_PAIR, async (name) => {
+      faults.push(...(await listAccessibilityFaults(app.page)).map((fault) => `${name}: ${fault}`));
+    });
     await app.page.close();
     expect(faults).toEqual([]);
   },
