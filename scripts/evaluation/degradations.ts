@@ -1,4 +1,5 @@
 import { createButterworthFilter } from "@/src/lib/analysis/butterworth-filter";
+import { computeMedianPitchHz } from "@/src/lib/analysis/contour";
 import { FRAMES_PER_SECOND } from "@/src/lib/analysis/frames";
 import { measureSpeechLevelDbfs } from "@/src/lib/analysis/loudness";
 import { clamp, computeMean, convertDbToAmplitude, createArray } from "@/src/lib/analysis/math";
@@ -109,16 +110,28 @@ export function prependThump(audio: PcmAudio): PcmAudio {
   return insertSamples(audio, 0, thump.samples);
 }
 
-/** Prepends 0.7 s that start with a decaying burst of noise 6 dB louder than the speech. */
+/** Prepends 0.8 s that start with a burst of noise and a voiced tail, 6 dB louder than the speech. */
 export function prependCough(audio: PcmAudio): PcmAudio {
   const { sampleRate } = audio;
-  const lowpass = createButterworthFilter("lowpass", 2_000, sampleRate);
-  const burst = mapSamples(
-    { samples: lowpass(createNoise(0.7, sampleRate).samples), sampleRate },
-    (sample, index) => sample * Math.exp(-index / sampleRate / 0.08),
+  const noise = createNoise(0.8, sampleRate);
+  const source = mapSamples(noise, (sample, index) => {
+    const time = index / sampleRate;
+    const sawtooth = ((250 * time - 100 * time ** 2) % 1) - 0.5;
+    return (
+      sample * Math.exp(-time / 0.08) + 0.3 * sawtooth * Math.exp(-(((time - 0.22) / 0.06) ** 2))
+    );
+  });
+  return prependSound(audio, source, 2_000, 6);
+}
+
+/** Prepends 0.9 s that start with a hummed "mm" at the speaker's pitch. */
+export function prependHesitation(audio: PcmAudio): PcmAudio {
+  const { sampleRate } = audio;
+  const pitchHz = computeMedianPitchHz(trackPitch(audio));
+  const source = createSignal(0.9, sampleRate, (time) =>
+    time < 0.35 ? (((pitchHz * time) % 1) - 0.5) * Math.sin((Math.PI * time) / 0.35) : 0,
   );
-  const gainDb = measureSpeechLevelDbfs(audio) + 6 - measureSpeechLevelDbfs(burst);
-  return insertSamples(audio, 0, applyGain(burst, gainDb).samples);
+  return prependSound(audio, source, 500, -3);
 }
 
 /** Plays `span` twice, with 200 ms between, as a speaker who restarts a word. */
@@ -137,6 +150,19 @@ export function addCreak(audio: PcmAudio, startSeconds: number): PcmAudio {
     phase += (Math.PI * frequencyHz) / audio.sampleRate;
     return frequencyHz > 0 ? sample * (0.6 + 0.4 * Math.cos(phase)) : sample;
   });
+}
+
+/** `levelDb` is relative to the speech level of `audio`. */
+function prependSound(
+  audio: PcmAudio,
+  source: PcmAudio,
+  lowpassHz: number,
+  levelDb: number,
+): PcmAudio {
+  const lowpass = createButterworthFilter("lowpass", lowpassHz, source.sampleRate);
+  const sound = { ...source, samples: lowpass(source.samples) };
+  const gainDb = measureSpeechLevelDbfs(audio) + levelDb - measureSpeechLevelDbfs(sound);
+  return insertSamples(audio, 0, applyGain(sound, gainDb).samples);
 }
 
 function insertSamples(audio: PcmAudio, atSeconds: number, inserted: Float32Array): PcmAudio {

@@ -16,6 +16,7 @@ import {
   limitToBluetoothBand,
   mixNoise,
   prependCough,
+  prependHesitation,
   prependThump,
   repeatSpan,
 } from "./degradations";
@@ -71,6 +72,7 @@ function listConditions(cafeNoise: PcmAudio, judges: Judges): Condition[] {
     { name: "Bluetooth bandwidth", degrade: ({ audio }) => limitToBluetoothBand(audio) },
     { name: "Thump of the tap", degrade: ({ audio }) => prependThump(audio) },
     { name: "Cough before the sentence", degrade: ({ audio }) => prependCough(audio) },
+    { name: "Hesitation before the sentence", degrade: ({ audio }) => prependHesitation(audio) },
     {
       name: "Second word repeated",
       degrade: ({ audio, measurement }) => repeatSpan(audio, measurement.words[1]),

@@ -5,7 +5,7 @@ import { clamp } from "./math";
  * limits. Listeners forgive a wide range more readily than a narrow one.
  */
 const MIN_RANGE_SCALE = 0.67;
-const MAX_RANGE_SCALE = 1.2;
+const MAX_RANGE_SCALE = 1.1;
 /**
  * The share of the distance that is taken without each contour's linear trend. Most sentences
  * fall, so without it a plain downward glide would outscore native speakers.

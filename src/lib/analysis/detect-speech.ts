@@ -1,5 +1,6 @@
+import { removeLeadingCough } from "./detached-sounds";
 import type { FrameFeatures } from "./frame-features";
-import { findRuns, mergeRanges, selectFrames, type FrameRange } from "./frames";
+import { findRuns, haveOverlap, mergeRanges, selectFrames, type FrameRange } from "./frames";
 import { averageLevels, measureLevelRange } from "./levels";
 import { convertPitchPathToHz, findPitchPath } from "./track-pitch";
 import { findStableRuns, selectVowels, type Vowels } from "./vowels";
@@ -32,7 +33,11 @@ export function detectSpeech({ levelsDbfs, periodicity }: FrameFeatures): Detect
   const activeDbfs = Math.max(noiseDbfs + ACTIVE_NOISE_MARGIN_DB, peakDbfs - ACTIVE_RANGE_DB);
   const pitchPath = findPitchPath(periodicity);
   const vowels = selectVowels(findStableRuns(pitchPath, levelsDbfs), noiseDbfs);
-  const speechRanges = findSpeechRanges(levelsDbfs, vowels, activeDbfs, peakDbfs);
+  const speechRanges = removeLeadingCough(
+    findSpeechRanges(levelsDbfs, vowels, activeDbfs, peakDbfs),
+    vowels.ranges,
+    periodicity,
+  );
   return {
     pitchHz: convertPitchPathToHz(pitchPath),
     vowelRanges: vowels.ranges,
@@ -57,7 +62,7 @@ function findSpeechRanges(
   // Creak has no stable pitch, so a loud sound that continues a vowel counts in full.
   const loudDbfs = (peakDbfs + activeDbfs) / 2;
   for (const run of findRuns(levelsDbfs.length, (frame) => levelsDbfs[frame] > loudDbfs)) {
-    const hasVowel = vowels.ranges.some(({ start, end }) => start < run.end && end > run.start);
+    const hasVowel = vowels.ranges.some((vowel) => haveOverlap(vowel, run));
     if (hasVowel) isNearVowel.fill(1, run.start, run.end);
   }
   const isSpeech = (frame: number): boolean =>

@@ -81,7 +81,18 @@ export function convertSpanToRange({ startSeconds, endSeconds }: TimeSpan): Fram
   };
 }
 
-/** Returns the range from the first of the ordered `ranges` to the last. */
+/** Returns the smallest range that covers all of `ranges`, which must not be empty. */
 export function getOuterRange(ranges: FrameRange[]): FrameRange {
-  return { start: ranges[0].start, end: ranges[ranges.length - 1].end };
+  return {
+    start: Math.min(...ranges.map((range) => range.start)),
+    end: Math.max(...ranges.map((range) => range.end)),
+  };
+}
+
+export function shiftRanges(ranges: FrameRange[], offset: number): FrameRange[] {
+  return ranges.map(({ start, end }) => ({ start: start + offset, end: end + offset }));
+}
+
+export function haveOverlap(a: FrameRange, b: FrameRange): boolean {
+  return a.start < b.end && b.start < a.end;
 }

@@ -11,6 +11,7 @@ import {
   limitToBluetoothBand,
   mixNoise,
   prependCough,
+  prependHesitation,
   prependThump,
   repeatSpan,
 } from "@/scripts/evaluation/degradations";
@@ -89,6 +90,7 @@ test.each<[string, number, (audio: PcmAudio) => PcmAudio]>([
   ["a DC offset", 1, addDcOffset],
   ["the thump of the Record tap", 1, prependThump],
   ["a cough before the sentence", 1, prependCough],
+  ["a hesitation before the sentence", 3, prependHesitation],
   ["clipping", 3, addClipping],
   ["mains hum", 3, addHum],
   ["Bluetooth bandwidth", 3, limitToBluetoothBand],
@@ -117,6 +119,18 @@ describe("pauses", () => {
     expect(pauses).toMatchObject([{ afterWordIndex: 0 }]);
     expect(pauses[0].startSeconds).toBeCloseTo(endSeconds, 1);
     expect(pauses[0].endSeconds).toBeCloseTo(endSeconds + seconds, 1);
+  });
+
+  test("last words without pitch are still found after a pause", () => {
+    const { startSeconds } = baseline.words[baseline.words.length - 2];
+    const noise = createNoise(5, 2_000).samples;
+    const samples = reading.samples.map((sample, index) =>
+      index < startSeconds * reading.sampleRate ? sample : sample * noise[index >> 3],
+    );
+
+    const pauses = findExtraPauses(insertSilence({ ...reading, samples }, startSeconds, 0.6));
+
+    expect(pauses).toMatchObject([{ afterWordIndex: baseline.words.length - 3 }]);
   });
 
   test("a gap of 100 ms is not a pause", () => {

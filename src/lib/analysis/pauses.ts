@@ -1,6 +1,6 @@
 import type { Alignment } from "./align";
-import { findRuns, mergeRanges, type FrameRange } from "./frames";
-import { clamp, findMaxIndex } from "./math";
+import { findRuns, getOuterRange, mergeRanges, type FrameRange } from "./frames";
+import { clamp, computeRamp, findMaxIndex } from "./math";
 import type { Reference } from "./reference";
 
 const MIN_PAUSE_FRAMES = 15;
@@ -12,8 +12,10 @@ const QUIET_RANGE_DB = 18;
 const QUIET_NOISE_MARGIN_DB = 8;
 /** However loud the noise, a frame this close to the speech level is speech. */
 const MIN_QUIET_RANGE_DB = 8;
-/** A click this short does not end a pause. */
-const MAX_CLICK_FRAMES = 2;
+/** A frame this near the threshold counts in part, so that a small change moves no pause. */
+const QUIET_EDGE_DB = 5;
+/** A click, a breath or a peak of noise this short does not end a pause. */
+const MAX_CLICK_FRAMES = 5;
 /** The alignment's uncertainty at each end of a quiet run. */
 const ALIGNMENT_TOLERANCE_FRAMES = 3;
 /** At a marked break the reference is silent itself, so a typical closure is discounted instead. */
@@ -36,29 +38,41 @@ export function findPauses(
     .map((word, index) => ({ start: wordRanges[index].end, end: word.start }));
   if (gaps.length === 0) return [];
   const quietDb = clamp(noiseDb + QUIET_NOISE_MARGIN_DB, -QUIET_RANGE_DB, -MIN_QUIET_RANGE_DB);
-  const isQuiet = (frame: number): boolean =>
-    referenceFrames[frame] === null || levelsDb[frame] < quietDb;
+  const measureQuietness = (level: number): number =>
+    computeRamp(level, quietDb + QUIET_EDGE_DB, quietDb - QUIET_EDGE_DB);
+  const quietness = levelsDb.map((level, frame) =>
+    referenceFrames[frame] === null ? 1 : measureQuietness(level),
+  );
+  const referenceQuietness = reference.levelsDb.map(measureQuietness);
 
-  return mergeRanges(findRuns(levelsDb.length, isQuiet), MAX_CLICK_FRAMES).flatMap((run) => {
-    const frameBefore = referenceFrames[run.start - 1] ?? null;
-    const frameAfter = referenceFrames[run.end] ?? null;
-    if (frameBefore === null || frameAfter === null) return [];
-
+  return findQuietRuns(quietness, getOuterRange(wordRanges)).flatMap((run) => {
     const overlaps = gaps.map((gap) => intersectRanges(gap, run));
     const afterWordIndex = findMaxIndex(overlaps.map(({ start, end }) => end - start));
+    // The frames beside a quiet run are never in a gap, so both have a reference frame.
+    const referenceRun = {
+      start: referenceFrames[run.start - 1]!,
+      end: referenceFrames[run.end]! + 1,
+    };
     const closureFrames = reference.sentence.words[afterWordIndex].hasBreakAfter
       ? BREAK_CLOSURE_FRAMES
-      : reference.levelsDb
-          .slice(
-            Math.max(0, frameBefore - ALIGNMENT_TOLERANCE_FRAMES),
-            frameAfter + ALIGNMENT_TOLERANCE_FRAMES + 1,
-          )
-          .filter((level) => level < quietDb).length;
-    if (run.end - run.start - closureFrames < MIN_PAUSE_FRAMES) return [];
+      : sumAround(referenceQuietness, referenceRun);
+    if (sumAround(quietness, run) - closureFrames < MIN_PAUSE_FRAMES) return [];
     // The gap between the aligned words has the exact edges. A pause inside a word has no gap.
     const overlap = overlaps[afterWordIndex];
     return { ...(overlap.end - overlap.start >= MIN_PAUSE_FRAMES ? overlap : run), afterWordIndex };
   });
+}
+
+function findQuietRuns(quietness: number[], sentence: FrameRange): FrameRange[] {
+  const runs = findRuns(quietness.length, (frame) => quietness[frame] > 0.5);
+  const innerRuns = runs.filter(({ start, end }) => start > sentence.start && end < sentence.end);
+  return mergeRanges(innerRuns, MAX_CLICK_FRAMES);
+}
+
+function sumAround(values: number[], { start, end }: FrameRange): number {
+  return values
+    .slice(Math.max(0, start - ALIGNMENT_TOLERANCE_FRAMES), end + ALIGNMENT_TOLERANCE_FRAMES)
+    .reduce((sum, value) => sum + value, 0);
 }
 
 /** For disjoint ranges, `end - start` is minus their distance. */

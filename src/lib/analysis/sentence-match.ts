@@ -1,6 +1,6 @@
-import type { BlockAlignment } from "./align";
+import type { BlockAlignment } from "./alignment-passes";
 import { findCheapestPath, type CostRow } from "./dtw";
-import { countFrames, findRuns, getOuterRange, type FrameRange } from "./frames";
+import { countFrames, getOuterRange, type FrameRange } from "./frames";
 import { computeMean, computeRamp } from "./math";
 import type { SentenceMatch } from "./types";
 
@@ -12,23 +12,18 @@ const MIN_PARTIAL_MARGIN = 0.02;
 /** The right words fit better in their own order than rotated by these shares of their length. */
 const ROTATIONS = [1 / 3, 1 / 2, 2 / 3];
 /** At the reference's rate, right readings have a margin of about 0.3 and others of about 0.02. */
-const MIN_ORDER_MARGIN = 0.085;
+const MIN_ORDER_MARGIN = 0.1;
 /** The margin shrinks as speech slows, and at this rate ratio it no longer tells them apart. */
 const MIN_JUDGED_RATE_RATIO = 0.45;
-
-/** A block whose gap cost exceeds this holds sound. */
-const MIN_SOUND_GAP_COST = 0.7;
 
 /**
  * Compares the alignment with other alignments of the same recording. An accent or a poor
  * microphone raises the cost of all of them alike, so neither looks like a wrong sentence.
  */
 export function judgeSentenceMatch(
-  { rows, states, path }: BlockAlignment,
+  { rows, states, path, soundRuns }: BlockAlignment,
   rateRatio: number,
 ): SentenceMatch {
-  // State 0 is the gap before the first word.
-  const soundRuns = findRuns(rows.length, (row) => rows[row].costs[0] > MIN_SOUND_GAP_COST);
   if (soundRuns.length === 0) return "different";
   const soundCount = countFrames(soundRuns);
 
