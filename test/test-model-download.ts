@@ -1,8 +1,8 @@
+import type { ModelDownloadState } from "@/src/lib/voice/download/download-state";
 import type {
   ModelDownload,
   ModelDownloadDependencies,
 } from "@/src/lib/voice/download/model-download";
-import type { ModelDownloadState } from "@/src/lib/voice/download/download-state";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "./fakes/fake-app-lifecycle";
 import type { FakeClock } from "./fakes/fake-clock";
 import { createFakeDownloader, type FakeDownloader } from "./fakes/fake-downloader";

@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { keyBy, sample, shuffle } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import { PAIR_SIDES, type Catalog } from "@/src/lib/content/catalog";
-import type { Pair, PairSide } from "@/src/lib/content/types";
+import type { Pair } from "@/src/lib/content/types";
 import type { Storage } from "@/src/lib/data/storage";
 import type { DateKey } from "@/src/lib/device/clock";
 import type { AudioLibrary } from "@/src/lib/voice/audio-library";
