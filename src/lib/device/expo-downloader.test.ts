@@ -6,7 +6,7 @@ const mockTask = { downloadAsync: jest.fn(), release: jest.fn() };
 
 jest.mock("expo-file-system", () => ({
   File: class {
-    static createDownloadTask = jest.fn(() => mockTask);
+    static createDownloadTask: jest.Mock = jest.fn(() => mockTask);
     constructor(readonly uri: string) {}
   },
 }));
