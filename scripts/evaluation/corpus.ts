@@ -10,7 +10,7 @@ export const SPEAKER_PARTS = ["held-out", "tuning", "all"] as const;
 /** A speech collection, and the part of its speakers to evaluate. */
 export type Corpus = { directory: string; speakerPart: (typeof SPEAKER_PARTS)[number] };
 
-export type SetName =
+type SetName =
   | "rated-speechocean762"
   | "korean-accent-archive"
   | "korean-l2-arctic"
@@ -70,7 +70,7 @@ export function readClips({ directory, speakerPart }: Corpus, setName: SetName):
 }
 
 /** The first half of the speakers, rounded down, in the order of the SHA-256 of their ids. */
-export function selectTuningSpeakers(speakers: string[]): string[] {
+function selectTuningSpeakers(speakers: string[]): string[] {
   const hashSpeaker = (speaker: string): Buffer => createHash("sha256").update(speaker).digest();
   const sorted = [...new Set(speakers)].sort((a, b) => hashSpeaker(a).compare(hashSpeaker(b)));
   return sorted.slice(0, Math.floor(sorted.length / 2));

@@ -11,13 +11,10 @@ import { transcodeAudio, type WavEncoding } from "./transcode";
 const SAMPLE_COUNT = 30;
 const MAX_CHANGE = 3;
 
-/** These keep all that a 16 kHz, 16-bit recording holds. */
-const LOSSLESS_ENCODINGS: WavEncoding[] = [
+const ENCODINGS: WavEncoding[] = [
   { sampleRate: 22_050, bitDepth: "32", channelCount: 1 },
   { sampleRate: 44_100, bitDepth: "16", channelCount: 2 },
   { sampleRate: 48_000, bitDepth: "24", channelCount: 1 },
-];
-const LOSSY_ENCODINGS: WavEncoding[] = [
   { sampleRate: 8_000, bitDepth: "16", channelCount: 1 },
   { sampleRate: 16_000, bitDepth: "8", channelCount: 1 },
 ];
@@ -37,11 +34,7 @@ export async function evaluateFormats(corpus: Corpus): Promise<Figure[]> {
   const readings = await measureClips(sampleEvenly(clips, SAMPLE_COUNT));
   return [
     createShareFigure("Files read correctly or refused by name", outcomes, { atLeast: 100 }),
-    ...LOSSLESS_ENCODINGS.map((encoding) => ({
-      ...evaluateEncoding(readings, encoding),
-      target: { atMost: MAX_CHANGE },
-    })),
-    ...LOSSY_ENCODINGS.map((encoding) => evaluateEncoding(readings, encoding)),
+    ...ENCODINGS.map((encoding) => evaluateEncoding(readings, encoding)),
   ];
 }
 
@@ -66,6 +59,7 @@ function evaluateEncoding(readings: Reading[], encoding: WavEncoding): Figure {
     name: `Largest change: ${encoding.sampleRate} Hz, ${encoding.bitDepth} bits, ${encoding.channelCount} ch`,
     value: Math.max(...changes),
     unit: "points",
+    target: { atMost: MAX_CHANGE },
     detail: `${closeCount} of ${changes.length} within ${MAX_CHANGE} points`,
   };
 }

@@ -28,7 +28,8 @@ export async function evaluateIntonation(corpus: Corpus, judges: Judges): Promis
       const audio = await judges.resynthesizeSpeech(reading.audio, await createEdit(reading));
       return measureAudio(audio, reading.reference)?.scores.intonation ?? [];
     });
-    return createMedianFigure(name, values.flat(), "points", target);
+    const figure = createMedianFigure(name, values.flat(), "points", target);
+    return { ...figure, detail: `${figure.detail} measured of ${readings.length}` };
   }
 
   return [

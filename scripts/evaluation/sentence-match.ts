@@ -1,7 +1,7 @@
 import type { Figure } from "@/scripts/lib/figures";
 import { sliceAudio } from "@/src/lib/analysis/pcm";
 import type { SentenceMeasurement } from "@/src/lib/analysis/types";
-import { readClips, readKoreanClips, readNativeClips, type Corpus } from "./corpus";
+import { readClips, readKoreanClips, type Corpus } from "./corpus";
 import { measureAudio, measureClips, type Reading } from "./readings";
 import { createShareFigure } from "./statistics";
 
@@ -9,11 +9,10 @@ import { createShareFigure } from "./statistics";
 export async function evaluateSentenceMatch(corpus: Corpus): Promise<Figure[]> {
   const koreans = await measureClips(readKoreanClips(corpus));
   const rated = await measureClips(readClips(corpus, "rated-speechocean762"));
-  const natives = await measureClips(readNativeClips(corpus));
   return [
     createShareFigure(
-      "Right readings flagged",
-      listFlags([...koreans, ...rated, ...natives].map((reading) => reading.measurement)),
+      "Learners' right readings flagged",
+      listFlags([...koreans, ...rated].map((reading) => reading.measurement)),
       { atMost: 2 },
     ),
     createShareFigure("Other sentences flagged, Koreans", listFlags(swapSentences(koreans))),

@@ -41,7 +41,7 @@ def _replace_contour(sound: parselmouth.Sound, edit: dict) -> parselmouth.Sound:
         semitones = np.interp(times, edit["timesSeconds"], edit["semitones"])
 
     tier = call("Create PitchTier", "contour", sound.xmin, sound.xmax)
-    for time, value in zip(times, semitones):
+    for time, value in zip(times, semitones, strict=True):
         call(tier, "Add point", time, median_hz * 2 ** (value / 12))
     manipulation = call(
         sound, "To Manipulation", TIME_STEP_SECONDS, PITCH_FLOOR_HZ, PITCH_CEILING_HZ

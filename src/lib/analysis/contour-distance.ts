@@ -17,7 +17,7 @@ const MIN_VARIANCE = 1e-6;
 /** One voiced frame of the learner, and the reference frame that it is aligned with. */
 export type PitchSample = { semitones: number; referenceFrame: number; weight: number };
 
-export type ContourMatch = {
+type ContourMatch = {
   contour: number[];
   /** 0 for the same melody; 1 or more for a flat or opposite one. */
   distance: number;
@@ -40,7 +40,7 @@ export function findNearestContour(samples: PitchSample[], contours: number[][])
   const frameDeviation = Math.sqrt(averageValues(frames.map((frame) => (frame - meanFrame) ** 2)));
   const times = frames.map((frame) => (frame - meanFrame) / Math.max(1, frameDeviation));
 
-  /** Takes `values[indexes[i]]` for sample `i`. `product` is their mean product with the learner's. */
+  /** Takes `values[indexes[i]]` for sample `i`. `product` is the mean product with `semitones`. */
   function measureMoments(values: number[], indexes: number[]): Moments & { product: number } {
     let mean = 0;
     let meanSquare = 0;

@@ -17,7 +17,7 @@ export type FrameFeatures = {
 };
 
 /** Both methods return the conditioned samples that they analysed. */
-export interface FeatureExtractor {
+interface FeatureExtractor {
   readonly features: FrameFeatures;
   appendBuffer(buffer: PcmAudio): Float32Array;
   flushSamples(): Float32Array;

@@ -9,7 +9,7 @@ const HIGHPASS_HZ = 60;
 const MAX_VALID_SAMPLE = 16;
 
 /** Converts buffers of any sample rate into one finite, high-passed stream at the analysis rate. */
-export interface InputConditioner {
+interface InputConditioner {
   conditionBuffer(buffer: PcmAudio): Float32Array;
   flushSamples(): Float32Array;
 }

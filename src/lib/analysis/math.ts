@@ -5,12 +5,16 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return value < minimum ? minimum : value > maximum ? maximum : value;
 }
 
-/** Returns 0 for no values. */
-export function computeMean(values: ArrayLike<number>): number {
+export function computeSum(values: ArrayLike<number>): number {
   const count = values.length;
   let sum = 0;
   for (let index = 0; index < count; index++) sum += values[index];
-  return count === 0 ? 0 : sum / count;
+  return sum;
+}
+
+/** Returns 0 for no values. */
+export function computeMean(values: ArrayLike<number>): number {
+  return values.length === 0 ? 0 : computeSum(values) / values.length;
 }
 
 /** Interpolates between ranks. `fraction` is from 0 to 1. Returns 0 for no values. */

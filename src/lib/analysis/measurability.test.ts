@@ -23,6 +23,13 @@ const whisper = {
   ...speech,
   samples: speech.samples.map((sample, index) => sample * Math.sign(noise.samples[index])),
 };
+/** The voice breaks through for one word. */
+const stageWhisper = {
+  ...speech,
+  samples: whisper.samples.map((sample, index) =>
+    index < 10_000 ? speech.samples[index] / 2 : sample,
+  ),
+};
 
 let reference: Reference;
 
@@ -43,6 +50,7 @@ test.each<[string, string, PcmAudio]>([
   ["speech below -45 dBFS", "too_quiet", applyGain(speech, -27)],
   ["under a second of speech", "too_short", word],
   ["a whispered sentence", "too_quiet", whisper],
+  ["a partly voiced whisper", "too_quiet", stageWhisper],
   [
     "half a second of whisper",
     "too_short",

@@ -1,7 +1,8 @@
 import type { DetectedSpeech } from "./detect-speech";
 import type { FrameFeatures } from "./frame-features";
 import { countFrames, FRAMES_PER_SECOND, selectFrames } from "./frames";
-import { averageLevels } from "./levels";
+import { computeColumnMeans, computeSum } from "./math";
+import { BAND_COUNT } from "./mel-spectrum";
 import type { NotMeasuredCause } from "./types";
 
 const MIN_SOUND_DBFS = -60;
@@ -9,14 +10,15 @@ const MIN_SPEECH_DBFS = -45;
 const MIN_SENTENCE_FRAMES = 1.0 * FRAMES_PER_SECOND;
 /** Speech peaks at least this far above its background. Steady noise and babble do not. */
 const MIN_DYNAMIC_RANGE_DB = 14;
-/** Vowels fill about half of the active frames of speech: less in creak, or in a word like "fixed". */
+/** Vowels fill about half of the active frames of speech: less in creak, or in "fixed". */
 const MIN_VOWEL_SHARES = { sentence: 0.1, word: 0.05 };
 /**
- * A stage whisper has some vowels, though under a third of its frames. Unlike creak, it also has
- * under three fifths of its power in the band that carries the pitch.
+ * Both creak and a stage whisper have vowels in under a third of their frames. Creaky speech has at
+ * most 18% of its power above 3.3 kHz, in the fricatives' mel bands, and a whisper has more.
  */
 const MAX_WHISPER_VOWEL_SHARE = 1 / 3;
-const MAX_WHISPER_PITCH_BAND_DB = -2.2;
+const MIN_WHISPER_FRICATIVE_SHARE = 0.25;
+const FIRST_FRICATIVE_BAND = 18;
 
 export function hasSound(levelsDbfs: number[]): boolean {
   return levelsDbfs.some((level) => level > MIN_SOUND_DBFS);
@@ -45,15 +47,14 @@ function hasVoice(speech: DetectedSpeech, minVowelShare: number): boolean {
   return dynamicRangeDb >= MIN_DYNAMIC_RANGE_DB && computeVowelShare(speech) >= minVowelShare;
 }
 
-function isWhisper({ periodicity }: FrameFeatures, speech: DetectedSpeech): boolean {
+function isWhisper({ spectra }: FrameFeatures, speech: DetectedSpeech): boolean {
   // A single voiced word such as "six" has the same shares.
   if (countFrames(speech.speechRanges) < MIN_SENTENCE_FRAMES) return false;
-  const pitchBandDbfs = averageLevels(
-    selectFrames(periodicity, speech.speechRanges).map((frame) => frame.levelDbfs),
-  );
+  const powers = computeColumnMeans(selectFrames(spectra, speech.activeRanges), BAND_COUNT);
+  const fricativeShare = computeSum(powers.slice(FIRST_FRICATIVE_BAND)) / computeSum(powers);
   return (
     computeVowelShare(speech) < MAX_WHISPER_VOWEL_SHARE &&
-    pitchBandDbfs - speech.speechDbfs < MAX_WHISPER_PITCH_BAND_DB
+    fricativeShare > MIN_WHISPER_FRICATIVE_SHARE
   );
 }
 

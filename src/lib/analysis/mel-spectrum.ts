@@ -11,7 +11,7 @@ const LOWEST_HZ = 80;
 const HIGHEST_HZ = 6_500;
 const BIN_HZ = ANALYSIS_SAMPLE_RATE / FFT_SIZE;
 
-export type SpectrumFrame = {
+type SpectrumFrame = {
   /** The RMS level below `HIGHEST_HZ`. A full-scale sine has -3 dBFS. */
   levelDbfs: number;
   /** The mean square of the signal in each mel band. */

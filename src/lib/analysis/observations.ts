@@ -15,7 +15,7 @@ const LONG_SILENCE_COST = 0.05;
 const SHORT_SILENCE_COST = 0.35;
 const UNCERTAIN_SOUND_COST = 0.85;
 const UNVOICED_SOUND_COST = 0.9;
-const VOICED_SOUND_COST = 1.3;
+const VOICED_SOUND_COST = 1.8;
 
 /** Silence lies this far below the speech, or this close to the noise. Sound starts above it. */
 const SILENCE_RANGE_DB = 29;

@@ -1,6 +1,6 @@
 import type { Alignment } from "./align";
 import { findRuns, getOuterRange, mergeRanges, type FrameRange } from "./frames";
-import { clamp, computeRamp, findMaxIndex } from "./math";
+import { clamp, computeRamp, computeSum, findMaxIndex } from "./math";
 import type { Reference } from "./reference";
 
 const MIN_PAUSE_FRAMES = 15;
@@ -70,9 +70,8 @@ function findQuietRuns(quietness: number[], sentence: FrameRange): FrameRange[] 
 }
 
 function sumAround(values: number[], { start, end }: FrameRange): number {
-  return values
-    .slice(Math.max(0, start - ALIGNMENT_TOLERANCE_FRAMES), end + ALIGNMENT_TOLERANCE_FRAMES)
-    .reduce((sum, value) => sum + value, 0);
+  const firstFrame = Math.max(0, start - ALIGNMENT_TOLERANCE_FRAMES);
+  return computeSum(values.slice(firstFrame, end + ALIGNMENT_TOLERANCE_FRAMES));
 }
 
 /** For disjoint ranges, `end - start` is minus their distance. */

@@ -7,7 +7,7 @@ import { convertSpanToRange, findRuns, type FrameRange } from "./frames";
 import { clamp } from "./math";
 import { getDurationSeconds, type PcmAudio } from "./pcm";
 
-/** This far below the speech level, and for longer than a stop closure, the voice is between words. */
+/** A silence between words lies this far below the speech level and outlasts a stop closure. */
 const SILENCE_DB = -30;
 const MIN_SILENCE_FRAMES = 9;
 

@@ -9,7 +9,7 @@ export type NotMeasuredCause = "too_quiet" | "too_short" | "too_noisy";
 export type SentenceMatch = "same" | "partial" | "different";
 
 /** Times refer to the learner's audio. */
-export type MeasuredPause = TimeSpan & { afterWordIndex: number; isExtra: boolean };
+type MeasuredPause = TimeSpan & { afterWordIndex: number; isExtra: boolean };
 
 export type SentenceMeasurement = {
   scores: Scores;

@@ -95,7 +95,7 @@ export function decodeWav(bytes: Uint8Array): PcmAudio {
   return { samples, sampleRate: format.sampleRate };
 }
 
-export function convertInt16Samples(input: Int16Array): Float32Array {
+function convertInt16Samples(input: Int16Array): Float32Array {
   const sampleCount = input.length;
   const samples = new Float32Array(sampleCount);
   for (let index = 0; index < sampleCount; index++) {

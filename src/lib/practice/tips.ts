@@ -7,21 +7,18 @@ import {
   hasWrongFinalTone,
 } from "./tips-intonation";
 
-export const TIP_CODES = [
-  "pitch_range_too_narrow",
-  "rate_too_slow",
-  "rate_too_fast",
-  "extra_pause",
-  "missing_pause",
-  "wrong_final_tone",
-  "missing_stress",
-  "pitch_contour_mismatch",
-  "good_attempt",
-  "partial_sentence",
-  "different_sentence",
-] as const;
-
-export type TipCode = (typeof TIP_CODES)[number];
+export type TipCode =
+  | "pitch_range_too_narrow"
+  | "rate_too_slow"
+  | "rate_too_fast"
+  | "extra_pause"
+  | "missing_pause"
+  | "wrong_final_tone"
+  | "missing_stress"
+  | "pitch_contour_mismatch"
+  | "good_attempt"
+  | "partial_sentence"
+  | "different_sentence";
 
 export type Tip = {
   code: TipCode;
