@@ -1,5 +1,5 @@
-import { createHash } from "node:crypto";
-import { mkdir, rename, writeFile } from "node:fs/promises";
+import { createHash, randomUUID } from "node:crypto";
+import { mkdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
@@ -13,8 +13,12 @@ export async function writeFileAtomically(
   filePath: string,
   data: Uint8Array | string,
 ): Promise<void> {
-  const temporaryPath = `${filePath}.${process.pid}.partial`;
+  const temporaryPath = `${filePath}.${randomUUID()}.partial`;
   await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, data);
-  await rename(temporaryPath, filePath);
+  try {
+    await writeFile(temporaryPath, data);
+    await rename(temporaryPath, filePath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
 }
