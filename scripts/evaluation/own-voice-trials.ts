@@ -1,9 +1,12 @@
 import { cachedRuntime } from "@/scripts/lib/cached-runtime";
 import type { Judges } from "@/scripts/lib/judges";
 import { getPairReference } from "@/scripts/lib/references";
+import { findPairWordFault } from "@/scripts/verification/check-sentence";
 import { normalizeLoudness } from "@/src/lib/analysis/loudness";
 import { computeColumnMeans, computeDotProduct, createArray } from "@/src/lib/analysis/math";
 import type { PcmAudio } from "@/src/lib/analysis/pcm";
+import { BUNDLED_PACK } from "@/src/lib/content/bundled-pack";
+import { createCatalog } from "@/src/lib/content/catalog";
 import type { Sentence } from "@/src/lib/content/types";
 import { computeWordErrorRate } from "@/src/lib/practice/recognition/word-error-rate";
 import { buildVoiceProfile } from "@/src/lib/voice/conversion/build-voice-profile";
@@ -11,12 +14,11 @@ import { createKokoroSynth } from "@/src/lib/voice/kokoro/kokoro-synth";
 import type { Clip } from "./corpus";
 import { computeCorrelation } from "./statistics";
 
+const CATALOG = createCatalog(BUNDLED_PACK);
 const MAX_PROFILE_RECORDING_COUNT = 3;
 const SENTENCES_PER_SPEAKER = 3;
 /** The speakers take turns through these pairs' sentences. The tuning used pairs 1 to 14. */
 const PAIR_ORDERS = createArray(19, (index) => 20 + 9 * index);
-/** Required by the acoustic judge, whose formants are not used here. */
-const MAX_FORMANT_HZ = 5500;
 
 type Intelligibility = {
   wordErrorRate: number;
@@ -83,8 +85,8 @@ async function correlatePitch(
   native: PcmAudio,
   rendition: PcmAudio,
 ): Promise<number> {
-  const nativeHz = (await judges.measureAcoustics(native, MAX_FORMANT_HZ)).pitchHz;
-  const renditionHz = (await judges.measureAcoustics(rendition, MAX_FORMANT_HZ)).pitchHz;
+  const nativeHz = (await judges.trackPitch(native)).pitchHz;
+  const renditionHz = (await judges.trackPitch(rendition)).pitchHz;
   const selectVoiced = (pitchHz: number[]): number[] =>
     pitchHz.filter((_, frame) => nativeHz[frame] > 0 && renditionHz[frame] > 0).map(Math.log);
   return computeCorrelation(selectVoiced(nativeHz), selectVoiced(renditionHz));
@@ -95,32 +97,11 @@ async function judgeIntelligibility(
   sentence: Sentence,
   audio: PcmAudio,
 ): Promise<Intelligibility> {
+  const { wordA, wordB } = CATALOG.getPair(sentence.pairId);
   const transcript = await judges.transcribeAudio("wav2vec2", audio);
-  const [score, ...variantScores] = await judges.scoreCandidates(
-    "wav2vec2",
-    audio,
-    listCandidates(sentence),
-  );
+  const pairFault = await findPairWordFault(judges, { sentence, audio }, [wordA, wordB]);
   return {
     wordErrorRate: computeWordErrorRate(sentence.text, transcript),
-    isPairDistinct: score > Math.max(...variantScores),
+    isPairDistinct: pairFault === null,
   };
-}
-
-/** The sentence, then one variant for each pair word, in which the pair's other word replaces it. */
-function listCandidates({ words }: Sentence): string[] {
-  const texts = words.map(({ text }) =>
-    text
-      .toLowerCase()
-      .replace(/[^a-z']+/g, " ")
-      .trim(),
-  );
-  const pairIndexes = words.flatMap(({ isPairWord }, index) => (isPairWord ? [index] : []));
-  const pairTexts = [...new Set(pairIndexes.map((index) => texts[index]))];
-  const variants = pairIndexes.map((pairIndex) =>
-    texts.map((text, index) =>
-      index === pairIndex ? pairTexts[1 - pairTexts.indexOf(text)] : text,
-    ),
-  );
-  return [texts, ...variants].map((candidate) => candidate.join(" "));
 }

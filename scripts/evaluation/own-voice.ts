@@ -1,6 +1,6 @@
 import type { Figure } from "@/scripts/lib/figures";
 import type { Judges } from "@/scripts/lib/judges";
-import { computeMean } from "@/src/lib/analysis/math";
+import { computeMean, computeMedian } from "@/src/lib/analysis/math";
 import { readCorpusSet, type Clip, type Corpus } from "./corpus";
 import { runTrials, type Trial } from "./own-voice-trials";
 
@@ -71,8 +71,13 @@ function summarizeWordErrors(trials: Trial[]): Figure {
 }
 
 function summarizePitch(trials: Trial[]): Figure {
-  const value = computeMean(trials.map((trial) => trial.pitchCorrelation));
-  return { name: "Mean F0 correlation with the native audio", value, unit: "" };
+  const correlations = trials.map((trial) => trial.pitchCorrelation);
+  return {
+    name: "Mean F0 correlation with the native audio",
+    value: computeMean(correlations),
+    unit: "",
+    detail: `median ${computeMedian(correlations).toFixed(3)}`,
+  };
 }
 
 /** A pair that the judge confuses in the native audio says nothing about the conversion. */

@@ -120,6 +120,7 @@ export function createOwnVoice(dependencies: Dependencies): OwnVoice {
     resolveRendition(request, priority).then(
       (rendition) => setRendition(request, rendition),
       (error: unknown) => {
+        if (request.revision !== revision) return;
         // Requests that shared one job report its failure once.
         if (store.getState()[sentence.id]?.status === "failed") return;
         logError(`Voice conversion failed for sentence ${sentence.id}`, error);

@@ -1,4 +1,3 @@
-import { computeMedian } from "@/src/lib/analysis/math";
 import { runTimeSlicedLoop } from "@/src/lib/analysis/time-slicing";
 import { fitGaussian } from "./gaussian-transport";
 import {
@@ -14,8 +13,8 @@ import { getSpeechSeconds, type ProfileRecording, type VoiceProfile } from "./vo
 
 /** The profile takes recordings until it holds this much speech, and then only cleaner ones. */
 export const FULL_PROFILE_SECONDS = 60;
-/** From this signal-to-noise ratio up, noise lies below the weak consonants. */
-const CLEAN_SIGNAL_TO_NOISE_DB = 30;
+/** From this signal-to-noise ratio up, more speech helps the profile more than its noise harms it. */
+const CLEAN_SIGNAL_TO_NOISE_DB = 20;
 /** A recording that is not clean is used only if it is within this range of the cleanest. */
 const SIGNAL_TO_NOISE_RANGE_DB = 10;
 
@@ -52,9 +51,19 @@ export async function combineRecordings(recordings: ProfileRecording[]): Promise
   await runTimeSlicedLoop(frames.length / FRAME_BYTES, (frame) => {
     cepstra[getFrameClass(frames, frame)].push(decodeCepstrum(frames, frame));
   });
-  const medianPitchHz = computeMedian(recordings.map((recording) => recording.medianPitchHz));
+  const medianPitchHz = computeMedianPitchHz(recordings);
   const voicedGaussian = await fitGaussian(cepstra.voiced);
   const unvoicedGaussian = await fitGaussian(cepstra.unvoiced);
   const timbreFeatures = await computeTimbreFeatures(medianPitchHz, voicedGaussian);
   return { recordings, medianPitchHz, voicedGaussian, unvoicedGaussian, timbreFeatures };
+}
+
+/** Weights each recording by its duration, because a short sentence is spoken higher. */
+function computeMedianPitchHz(recordings: ProfileRecording[]): number {
+  const ranking = [...recordings].sort((a, b) => a.medianPitchHz - b.medianPitchHz);
+  const halfSeconds = getSpeechSeconds(ranking) / 2;
+  const index = ranking.findIndex(
+    (_, rank) => getSpeechSeconds(ranking.slice(0, rank + 1)) >= halfSeconds,
+  );
+  return ranking[index].medianPitchHz;
 }

@@ -1,7 +1,7 @@
 import { clamp, computeColumnMeans, computeMedian, computeRamp } from "@/src/lib/analysis/math";
 import { isVoiced, type SourceFrame } from "./source-frames";
 import { BAND_COUNT, convertCepstrumToLevels } from "./spectral-envelope";
-import { interpolateVectors, smoothValues, subtractVectors } from "./vectors";
+import { interpolateVectors, applyBinomialFilter, subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
 
 /** Averages over about fifteen bands, which keeps the spectral tilt and removes every formant. */
@@ -14,7 +14,7 @@ const MISSING_BAND_DB = -30;
 /** A greater deviation from the equalizer would raise the decoder's noise into hiss. */
 const MAX_DEVIATION_DB = 20;
 /** The bands overlap, which blurs a gain curve. Adding this much of its detail compensates. */
-const SHARPENING_SHARE = 1;
+const SHARPENING_SHARE = 0.4;
 
 export type Equalizer = {
   /** The smooth difference between the learner's average spectrum and that of the decoded audio. */
@@ -33,7 +33,7 @@ export function fitEqualizer(frames: SourceFrame[], profile: VoiceProfile): Equa
   );
   const medianDb = computeMedian(differencesDb);
   return {
-    gainsDb: smoothValues(differencesDb, EQUALIZER_PASS_COUNT),
+    gainsDb: applyBinomialFilter(differencesDb, EQUALIZER_PASS_COUNT),
     bandWeights: differencesDb.map((value) =>
       computeRamp(value - medianDb, MISSING_BAND_DB, WEAK_BAND_DB),
     ),
@@ -53,7 +53,7 @@ export function createGainLimiter({
   const upperGainDb = Math.min(0, limitedDb[BAND_COUNT - 1]);
   return (change) => {
     const deviationsDb = subtractVectors(convertCepstrumToLevels(change), gainsDb);
-    return interpolateVectors(deviationsDb, smoothValues(deviationsDb, 2), -SHARPENING_SHARE)
+    return interpolateVectors(deviationsDb, applyBinomialFilter(deviationsDb, 2), -SHARPENING_SHARE)
       .map(
         (value, band) =>
           limitedDb[band] + bandWeights[band] * clamp(value, -MAX_DEVIATION_DB, MAX_DEVIATION_DB),

@@ -9,8 +9,8 @@ export const COVARIANCE_ORDER = 24;
 const VARIANCE_FLOOR = 2;
 /** Converges to 1% for the variances of speech, which span three orders of magnitude. */
 const ITERATION_COUNT = 4;
-/** About 2.5 s. The covariance of fewer frames lacks whole sounds, and would merge them. */
-const RELIABLE_FRAME_COUNT = 200;
+/** 2 s. The covariance of fewer frames lacks whole sounds, and would merge them. */
+const RELIABLE_FRAME_COUNT = 160;
 
 export type Gaussian = {
   frameCount: number;

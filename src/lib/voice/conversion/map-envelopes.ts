@@ -9,14 +9,16 @@ import {
   convertCepstrumToLevels,
   convertLevelsToCepstrum,
 } from "./spectral-envelope";
-import { addScaled, interpolateVectors, smoothValues, subtractVectors } from "./vectors";
+import { addScaled, interpolateVectors, applyBinomialFilter, subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
 
 /** The shares of the distance to the learner's envelope that a frame moves. */
 const UNVOICED_TRANSPORT_SHARE = 0.5;
-const FORMANT_SHARE = 0.4;
-const UNVOICED_OUTLINE_SHARE = 0.3;
+const FORMANT_SHARE = 0.8;
+const UNVOICED_OUTLINE_SHARE = 0.5;
 const UNVOICED_DETAIL_SHARE = 0.9;
+/** The share of the change to a pair word's formants that is undone at the end. */
+const PAIR_WORD_REVERSAL_SHARE = 0.5;
 /** The outline of an envelope, which tells fricatives apart, is its mean over about five bands. */
 const OUTLINE_PASS_COUNT = 10;
 /** The share of a frame's change that comes from its two neighbours in time. It prevents warble. */
@@ -39,7 +41,8 @@ export type MappingContext = {
 export async function mapEnvelopes(context: MappingContext): Promise<number[][]> {
   const transported = await transportFrames(context);
   const matched = await moveToNearestFrames(context, transported);
-  return restoreCovariance(context, await smoothChanges(context, matched));
+  const restored = await restoreCovariance(context, await smoothChanges(context, matched));
+  return protectPairWords(context, restored);
 }
 
 /** Matches the mean and covariance of the learner's voiced frames, and of the unvoiced ones. */
@@ -107,7 +110,7 @@ function limitMovement(frame: SourceFrame, differencesDb: number[]): number[] {
   );
   const unvoicedWeight = (1 - voicedWeight) * getUnvoicedScale(frame);
   if (unvoicedWeight === 0) return voicedDb;
-  const unvoicedDb = smoothValues(differencesDb, OUTLINE_PASS_COUNT).map(
+  const unvoicedDb = applyBinomialFilter(differencesDb, OUTLINE_PASS_COUNT).map(
     (outlineDb, band) =>
       UNVOICED_OUTLINE_SHARE * outlineDb +
       UNVOICED_DETAIL_SHARE * (differencesDb[band] - outlineDb),
@@ -154,4 +157,21 @@ async function restoreCovariance(
       interpolateVectors(cepstrum, transportVoiced(cepstrum), frames[index].voicedWeight),
     signal,
   );
+}
+
+/** The covariance of a learner who merges two sounds would merge them in the pair's words too. */
+function protectPairWords(
+  { frames, equalizerDb, signal }: MappingContext,
+  cepstra: number[][],
+): Promise<number[][]> {
+  function protectFrame({ cepstrum, pairWordWeight }: SourceFrame, index: number): number[] {
+    if (pairWordWeight === 0) return cepstra[index];
+    const formantChangesDb = convertCepstrumToLevels(subtractVectors(cepstra[index], cepstrum)).map(
+      (changeDb, band) => FORMANT_WEIGHTS[band] * (changeDb - equalizerDb[band]),
+    );
+    const share = PAIR_WORD_REVERSAL_SHARE * pairWordWeight;
+    return addScaled(cepstra[index], convertLevelsToCepstrum(formantChangesDb), -share);
+  }
+
+  return mapTimeSliced(frames, protectFrame, signal);
 }

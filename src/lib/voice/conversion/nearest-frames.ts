@@ -5,8 +5,8 @@ import { BAND_COUNT } from "./spectral-envelope";
 const NEIGHBOUR_COUNT = 3;
 /** The lower coefficients identify the sound. The higher ones are the detail to be copied. */
 const MATCH_ORDER = 14;
-/** Matching the frames 25 ms before and after as well keeps a transition's direction. */
-const CONTEXT_FRAMES = 2;
+/** Matching the adjacent frames as well keeps a transition's direction. */
+const CONTEXT_FRAMES = 1;
 /** Bounds the time for one frame, whatever the size of the profile. */
 const MAX_CANDIDATE_COUNT = 800;
 

@@ -9,7 +9,7 @@ import {
   createArray,
 } from "@/src/lib/analysis/math";
 import type { PcmAudio } from "@/src/lib/analysis/pcm";
-import { runTimeSlicedLoop } from "@/src/lib/analysis/time-slicing";
+import { runTimeSlicedLoop, yieldToUi } from "@/src/lib/analysis/time-slicing";
 import { mapTimeSliced } from "./map-time-sliced";
 import { encodeFrame, FRAME_BYTES, type FrameClass } from "./profile-frames";
 import { createShortTimeTransform, FRAME_SECONDS } from "./short-time-transform";
@@ -74,10 +74,8 @@ async function labelFrames(
   frameCount: number,
 ): Promise<{ labels: FrameLabel[]; signalToNoiseDb: number }> {
   const features = await extractFeatures(audio);
-  const [{ pitchHz, speechRanges, activeRanges, speechDbfs, noiseDbfs }] = await mapTimeSliced(
-    [features],
-    detectSpeech,
-  );
+  const { pitchHz, speechRanges, activeRanges, speechDbfs, noiseDbfs } = detectSpeech(features);
+  await yieldToUi();
   const labels = createArray(frameCount, (frame): FrameLabel => {
     const index = Math.round(frame * FRAME_SECONDS * FRAMES_PER_SECOND);
     const hasFrame = ({ start, end }: FrameRange): boolean => index >= start && index < end;

@@ -3,15 +3,17 @@ import type { TimeSpan } from "@/src/lib/analysis/pcm";
 import { mapTimeSliced } from "./map-time-sliced";
 import { FRAME_SECONDS, type ShortTimeTransform, type Spectrum } from "./short-time-transform";
 import { BAND_CENTRES_HZ, convertLevelsToCepstrum, measureBandPowers } from "./spectral-envelope";
-import { smoothValues } from "./vectors";
+import { applyBinomialFilter } from "./vectors";
 
 /** Voicing shows below this frequency. The decoder's F0 alone runs on through most consonants. */
 const VOICING_BAND_HZ = 500;
 const VOICING_BAND_COUNT = BAND_CENTRES_HZ.findIndex((bandHz) => bandHz > VOICING_BAND_HZ);
 /** Distances below the loudest frame: for voicing, and for the fade from sound to silence. */
-const VOICED_RANGE_DB = 28;
-const AUDIBLE_RANGE_DB = 42;
-const SILENT_RANGE_DB = 57;
+const VOICED_RANGE_DB = 34;
+const AUDIBLE_RANGE_DB = 48;
+const SILENT_RANGE_DB = 63;
+/** The transitions into and out of a word hold cues to its first and last consonant. */
+const SPAN_MARGIN_SECONDS = 0.03;
 
 /** One frame of the decoded audio. The weights are from 0 to 1 and change gradually. */
 export type SourceFrame = {
@@ -57,14 +59,14 @@ export async function analyzeSourceFrames(
     ({ voicingDb }, frame) => pitchHz[frame] > 0 && voicingDb > minVoicingDb,
   );
   const pairWordFlags = measurements.map((_, frame) =>
-    isInAnySpan(frame * FRAME_SECONDS, pairWordSpans),
+    isNearAnySpan(frame * FRAME_SECONDS, pairWordSpans),
   );
   const meanLevel = computeMean(
     measurements.filter((_, frame) => voicedFlags[frame]).map(({ cepstrum }) => cepstrum[0]),
   );
   for (const { cepstrum } of measurements) cepstrum[0] -= meanLevel;
-  const voicedWeights = smoothValues(voicedFlags.map(Number), 1);
-  const pairWordWeights = smoothValues(pairWordFlags.map(Number), 1);
+  const voicedWeights = applyBinomialFilter(voicedFlags.map(Number), 1);
+  const pairWordWeights = applyBinomialFilter(pairWordFlags.map(Number), 1);
 
   return measurements.map(({ spectrum, cepstrum, levelDb }, frame) => ({
     spectrum,
@@ -79,6 +81,10 @@ export function isVoiced(frame: SourceFrame): boolean {
   return frame.voicedWeight > 0.5;
 }
 
-function isInAnySpan(seconds: number, spans: TimeSpan[]): boolean {
-  return spans.some((span) => seconds >= span.startSeconds && seconds <= span.endSeconds);
+function isNearAnySpan(seconds: number, spans: TimeSpan[]): boolean {
+  return spans.some(
+    (span) =>
+      seconds >= span.startSeconds - SPAN_MARGIN_SECONDS &&
+      seconds <= span.endSeconds + SPAN_MARGIN_SECONDS,
+  );
 }

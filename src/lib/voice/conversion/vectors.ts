@@ -27,7 +27,7 @@ export function multiplyByMatrix(rows: number[][], vector: number[]): number[] {
 }
 
 /** Applies the kernel [1, 2, 1] / 4 repeatedly, which gives a variance of `passCount` / 2. */
-export function smoothValues(values: number[], passCount: number): number[] {
+export function applyBinomialFilter(values: number[], passCount: number): number[] {
   const smoothed = values.slice();
   const lastIndex = values.length - 1;
   for (let pass = 0; pass < passCount; pass++) {
