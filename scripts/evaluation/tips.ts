@@ -1,7 +1,7 @@
 import { mapWithProgress } from "@/scripts/lib/command";
 import type { Figure } from "@/scripts/lib/figures";
 import type { Judges, SpeechEdit } from "@/scripts/lib/judges";
-import { chooseTip, type Tip, type TipCode } from "@/src/lib/practice/tips";
+import { chooseTip, type TipCode } from "@/src/lib/practice/tips";
 import { readNativeClips, type Corpus } from "./corpus";
 import { measureInsertedPauses } from "./pauses";
 import { measureAudio, measureClips } from "./readings";

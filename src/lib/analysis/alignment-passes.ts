@@ -1,12 +1,12 @@
 import { createAlignmentStates, type AlignmentState } from "./alignment-states";
 import {
   computeCostRow,
-  findCheapestPath,
+  findMinimumCostPath,
   type CostRow,
   type Observation,
   type StatePath,
 } from "./dtw";
-import { findRuns, selectFrames, type FrameRange } from "./frames";
+import { findRuns, type FrameRange } from "./frames";
 import { computeColumnMeans, computeMean, createArray } from "./math";
 
 /** The first pass compares every block of this many frames with every other. */
@@ -36,7 +36,7 @@ export function alignBlocks(observations: Observation[], template: Template): Bl
   const blocks = averageObservations(observations);
   const states = createStates(template, BLOCK_FRAMES, blocks.length);
   const rows = blocks.map((block) => computeCostRow(block, states));
-  const path = findCheapestPath(rows, states);
+  const path = findMinimumCostPath(rows, states);
   const soundRuns = findRuns(blocks.length, (index) => blocks[index].gapCost > MIN_SOUND_GAP_COST);
   return { states, rows, path, soundRuns };
 }
@@ -62,7 +62,7 @@ export function alignFrames(
       end: Math.min(states.length, highest + BAND_RADIUS_STATES),
     });
   });
-  return findCheapestPath(rows, states).stateIndexes.map((index) => states[index]);
+  return findMinimumCostPath(rows, states).stateIndexes.map((index) => states[index]);
 }
 
 function createStates(

@@ -32,7 +32,7 @@ export function computeCostRow(
  * Dynamic time warping. A `whole` path runs through all the words; an `open` path may start and end
  * in any state. `rows` must admit a path.
  */
-export function findCheapestPath(
+export function findMinimumCostPath(
   rows: CostRow[],
   states: AlignmentState[],
   extent: "whole" | "open" = "whole",

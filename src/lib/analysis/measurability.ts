@@ -31,7 +31,9 @@ export function findNotMeasuredCause(
   mode: "sentence" | "word",
 ): NotMeasuredCause | null {
   const minFrameCount = mode === "sentence" ? MIN_SENTENCE_FRAMES : 0;
-  if (!hasVoice(speech, MIN_VOWEL_SHARES[mode]) || isWhisper(features, speech)) {
+  // A single voiced word such as "six" has the shares of a whisper.
+  const isOneWord = mode === "word" && countFrames(speech.speechRanges) < MIN_SENTENCE_FRAMES;
+  if (!hasVoice(speech, MIN_VOWEL_SHARES[mode]) || (!isOneWord && isWhisper(features, speech))) {
     if (speech.peakDbfs <= MIN_SPEECH_DBFS) return "too_quiet";
     const soundLevels = features.levelsDbfs.filter((level) => level > MIN_SOUND_DBFS);
     if (soundLevels.length < minFrameCount) return "too_short";
@@ -48,8 +50,6 @@ function hasVoice(speech: DetectedSpeech, minVowelShare: number): boolean {
 }
 
 function isWhisper({ spectra }: FrameFeatures, speech: DetectedSpeech): boolean {
-  // A single voiced word such as "six" has the same shares.
-  if (countFrames(speech.speechRanges) < MIN_SENTENCE_FRAMES) return false;
   const powers = computeColumnMeans(selectFrames(spectra, speech.activeRanges), BAND_COUNT);
   const fricativeShare = computeSum(powers.slice(FIRST_FRICATIVE_BAND)) / computeSum(powers);
   return (

@@ -1,4 +1,4 @@
-import { detectSpeech, type DetectedSpeech } from "./detect-speech";
+import { detectSpeech } from "./detect-speech";
 import { createFeatureExtractor, type FrameFeatures } from "./frame-features";
 import { ANALYSIS_SAMPLE_RATE, convertRangeToSpan } from "./frames";
 import { findNotMeasuredCause, hasSound } from "./measurability";

@@ -1,5 +1,5 @@
 import type { BlockAlignment } from "./alignment-passes";
-import { findCheapestPath, type CostRow } from "./dtw";
+import { findMinimumCostPath, type CostRow } from "./dtw";
 import { countFrames, getOuterRange, type FrameRange } from "./frames";
 import { computeMean, computeRamp } from "./math";
 import type { SentenceMatch } from "./types";
@@ -27,7 +27,7 @@ export function judgeSentenceMatch(
   if (soundRuns.length === 0) return "different";
   const soundCount = countFrames(soundRuns);
 
-  const { stateIndexes, cost: openCost } = findCheapestPath(rows, states, "open");
+  const { stateIndexes, cost: openCost } = findMinimumCostPath(rows, states, "open");
   const coverage = (stateIndexes[stateIndexes.length - 1] - stateIndexes[0]) / states.length;
   const isPartial =
     coverage <= MAX_PARTIAL_COVERAGE && (path.cost - openCost) / soundCount >= MIN_PARTIAL_MARGIN;
@@ -38,7 +38,7 @@ export function judgeSentenceMatch(
 
   const rotatedCosts = ROTATIONS.map((share) => {
     const rotatedRows = rotateRows(rows, getOuterRange(soundRuns), share);
-    return findCheapestPath(rotatedRows, states, reading.extent).cost;
+    return findMinimumCostPath(rotatedRows, states, reading.extent).cost;
   });
   const orderMargin = (computeMean(rotatedCosts) - reading.cost) / soundCount;
   const minMargin =

@@ -69,7 +69,7 @@ function measureRateFault({ rateRatio, words, pauses }: SentenceMeasurement): Fa
   if (rateRatio >= 1) {
     return { code: "rate_too_fast", wordIndex: null, severity: computeSeverity(rateRatio) };
   }
-  // Time lost in extra pauses is their fault: speaking faster would not mend it.
+  // Extra pauses have their own tip, so their duration is excluded from the rate.
   const pausedSeconds = pauses
     .filter((pause) => pause.isExtra)
     .reduce((sum, pause) => sum + pause.endSeconds - pause.startSeconds, 0);
