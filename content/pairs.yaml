@@ -28,12 +28,12 @@
 
 - words: [vote, boat]
   ipa: [voʊt, boʊt]
-  meanings: [투표, 배]
+  meanings: [투표하다, 배]
   contrast: v-b
   sounds: [v, b]
   kind: idiom
-  sentence: "We're *all* in the same *boat*, | so let's *take* a *vote*. ↘"
-  translation: 우리 모두 한배를 탔으니 투표로 정해요.
+  sentence: "I hate to *rock* the *boat*, | but I *have* to vote *against* it. ↘"
+  translation: 괜히 분란을 일으키기는 싫지만, 저는 반대표를 던져야겠어요.
 
 - words: [leave, live]
   ipa: [liv, lɪv]
@@ -320,7 +320,7 @@
   contrast: r-l-initial
   sounds: [r, l]
   kind: conversation
-  sentence: "*Lock* the *door*, | and leave the *key* under the *rock*. ↘"
+  sentence: "Leave the *key* under the *rock* | after you *lock* the *door*. ↘"
   translation: 문을 잠그고 열쇠는 돌 밑에 두세요.
 
 - words: [lend, land]
@@ -626,7 +626,7 @@
   contrast: f-p
   sounds: [f, p]
   kind: conversation
-  sentence: "The *file* you need is at the *bottom* of that *pile*. ↘"
+  sentence: "The *file* you need | is at the *bottom* of that *pile*. ↘"
   translation: 찾으시는 서류는 저 더미 맨 아래에 있어요.
 
 - words: [half, have]
@@ -923,7 +923,7 @@
   contrast: eh-ae
   sounds: [eh, ae]
   kind: idiom
-  sentence: "You deserve a *pat* on the *back* for adopting an older *pet*. ↘"
+  sentence: "You deserve a *pat* on the *back* | for adopting an older *pet*. ↘"
   translation: 나이 든 반려동물을 입양하다니 칭찬받을 만해요.
 
 - words: [stewed, stood]
@@ -1013,7 +1013,7 @@
   contrast: th-s
   sounds: [th, s]
   kind: idiom
-  sentence: "It's *worth* seeing a *doctor* before things go from bad to *worse*. ↘"
+  sentence: "It's *worth* seeing a *doctor* | before things go from bad to *worse*. ↘"
   translation: 상태가 더 나빠지기 전에 병원에 가 보는 게 좋아요.
 
 - words: [curve, curb]
@@ -1097,14 +1097,14 @@
   sentence: "To make the *big* *bucks*, | you have to think *outside* the *box*. ↘"
   translation: 큰돈을 벌려면 틀을 깨고 생각해야 해요.
 
-- words: [loose, lose]
-  ipa: [lus, luz]
-  meanings: [헐거운, 잃어버리다]
+- words: [place, plays]
+  ipa: [pleɪs, pleɪz]
+  meanings: ["곳, 가게", 연주하다]
   contrast: final-voicing
   sounds: [s, z]
   kind: conversation
-  sentence: "That *button* is *loose*, | so be careful not to *lose* it. ↘"
-  translation: 단추가 달랑거리니까 잃어버리지 않게 조심하세요.
+  sentence: "I know a *great* little *place* | where a *jazz* band *plays*. ↘"
+  translation: 재즈 밴드가 연주하는 작고 멋진 가게를 하나 알아요.
 
 - words: [who'd, hood]
   ipa: [hud, hʊd]
@@ -1349,14 +1349,14 @@
   sentence: "*Add* it to your *cart*, | and then enter your *card* number. ↘"
   translation: 장바구니에 담은 다음 카드 번호를 입력하세요.
 
-- words: [come, calm]
-  ipa: [kʌm, kɑm]
-  meanings: [오다, "차분한, 고요"]
+- words: [duck, dock]
+  ipa: [dʌk, dɑk]
+  meanings: [오리, 선착장]
   contrast: ah-aa
   sounds: [ah, aa]
-  kind: idiom
-  sentence: "The guests *come* at *six*, | so this is the *calm* before the *storm*. ↘"
-  translation: 손님들이 6시에 오니까 지금은 폭풍 전의 고요예요.
+  kind: conversation
+  sentence: "A *duck* followed us down the *dock*, | *hoping* for some *food*. ↘"
+  translation: 오리 한 마리가 먹이를 얻어먹으려고 선착장에서 우리를 졸졸 따라왔어요.
 
 - words: [tower, towel]
   ipa: [ˈtaʊɚ, ˈtaʊəl]
@@ -1558,12 +1558,12 @@
 
 - words: [pedal, paddle]
   ipa: [ˈpɛdəl, ˈpædəl]
-  meanings: [페달을 밟다, 노를 젓다]
+  meanings: [페달, "(배 젓는) 노"]
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
-  sentence: "Would you rather *pedal* a *bike*, | or *paddle* a *canoe*? ↘"
-  translation: 자전거를 탈래요, 아니면 카누를 탈래요?
+  sentence: "Our boat has a *broken* *pedal*, | so could we *borrow* a *paddle*? ↗"
+  translation: 우리 보트 페달이 고장 났는데, 노 하나 빌릴 수 있을까요?
 
 - words: [batch, badge]
   ipa: [bætʃ, bædʒ]
@@ -1697,8 +1697,8 @@
   contrast: eh-ae
   sounds: [eh, ae]
   kind: conversation
-  sentence: "With prices *this* high, | I can barely afford *celery* on my *salary*. ↘"
-  translation: 물가가 이렇게 비싸니 제 월급으로는 셀러리 사기도 빠듯해요.
+  sentence: "With prices *this* high, | even carrots and *celery* eat up my *salary*. ↘"
+  translation: 물가가 이렇게 비싸니 당근이랑 셀러리만 사도 월급이 다 나가요.
 
 - words: [great, grade]
   ipa: [greɪt, greɪd]

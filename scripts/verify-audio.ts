@@ -1,29 +1,36 @@
 // Usage: npm run verify:audio [-- PAIR_ORDER...]
+import { buildSentence } from "./content/build-sentence";
 import { formatPairName } from "./content/content-error";
-import { draftPair, type PairDraft } from "./content/draft-pack";
+import { draftPair, draftSentence, type PairDraft } from "./content/draft-pack";
 import { CONTENT_DIRECTORY, getPairKey, readSources, type Sources } from "./content/sources";
+import { createShareFigure } from "./evaluation/statistics";
 import { runCommand } from "./lib/command";
 import { reportFigures } from "./lib/figures";
 import { runWithJudges, type Judges } from "./lib/judges";
+import { hasHighSelfScores } from "./verification/check-sentence";
 import { chooseExampleVoice, chooseSentenceVoice } from "./verification/choose-single-voices";
 import { chooseWordVoices, type VoiceSearch } from "./verification/choose-word-voices";
 import { writeVoiceTable } from "./verification/voice-table";
-import { createShareFigure, measureWordFigures } from "./verification/word-figures";
+import { COMPLETE_TARGET, measureWordFigures } from "./verification/word-figures";
 
 /** Replaces the voice table's entries for the pairs at `orders` and for the example words. */
 async function verifyAudio(judges: Judges, sources: Sources, orders: number[]): Promise<void> {
   const { voices } = sources;
   const pairs: PairDraft[] = [];
   const sentenceOutcomes: boolean[] = [];
+  const selfScoreOutcomes: boolean[] = [];
   for (const order of orders) {
     const source = sources.pairs[order - 1];
     const search = startSearch(judges, formatPairName(order, source.words));
-    const wordVoices = await chooseWordVoices({ ...search, pair: draftPair(source, order, []) });
+    const wordVoices = await chooseWordVoices(search, draftPair(source, order, []));
     const sentenceVoice = await chooseSentenceVoice(search, source, order);
     setEntry(voices.words, getPairKey(source), wordVoices.length > 0 ? wordVoices : null);
     setEntry(voices.sentences, getPairKey(source), sentenceVoice);
     pairs.push(draftPair(source, order, wordVoices));
     sentenceOutcomes.push(sentenceVoice !== null);
+    if (sentenceVoice === null) continue;
+    const reference = await buildSentence(await draftSentence(source, order, sentenceVoice));
+    selfScoreOutcomes.push(await hasHighSelfScores(reference));
   }
   const exampleWords = sources.sounds.map((sound) => sound.exampleWord);
   for (const word of exampleWords) {
@@ -35,8 +42,13 @@ async function verifyAudio(judges: Judges, sources: Sources, orders: number[]): 
   const exampleOutcomes = exampleWords.map((word) => word in voices.examples);
   reportFigures("Native audio", [
     ...(await measureWordFigures(judges, pairs)),
-    createShareFigure("Sentences that pass every check", sentenceOutcomes, 100),
-    createShareFigure("Example words that pass", exampleOutcomes, 100),
+    createShareFigure("Sentences that pass every check", sentenceOutcomes, COMPLETE_TARGET),
+    createShareFigure(
+      "Sentences that score 95 against themselves",
+      selfScoreOutcomes,
+      COMPLETE_TARGET,
+    ),
+    createShareFigure("Example words that pass", exampleOutcomes, COMPLETE_TARGET),
   ]);
 }
 

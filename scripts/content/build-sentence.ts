@@ -5,8 +5,8 @@ import { CONTOUR_STEP_SECONDS, type Sentence } from "@/src/lib/content/types";
 import { encodeSentence, synthesizeSentence } from "@/src/lib/voice/kokoro/sentence-audio";
 import { CONTOUR_VALUE_SECONDS, type SentencePlan } from "@/src/lib/voice/kokoro/sentence-tokens";
 import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
-import { measureTiming } from "./measure-timing";
-import { planFrameCounts } from "./plan-frames";
+import { findUnmarkedPauses, measureTiming } from "./measure-timing";
+import { planFrameCounts, shortenPauses } from "./plan-frames";
 
 /** This voice keeps the vowels furthest apart, and follows an edited pitch without creak. */
 export const DEFAULT_VOICE: VoiceName = "af_sarah";
@@ -28,7 +28,12 @@ export type NativeReference = { sentence: Sentence; audio: PcmAudio };
 /** Synthesizes `draft`, and measures its reference prosody on that same audio. */
 export async function buildSentence(draft: SentenceDraft): Promise<NativeReference> {
   const plan = { ...draft, frameCounts: await planFrameCounts(draft, draft.voice) };
-  const audio = await synthesizeSentence(cachedRuntime, plan);
+  let audio = await synthesizeSentence(cachedRuntime, plan);
+  const unmarkedPauses = findUnmarkedPauses(plan, audio);
+  if (unmarkedPauses.length > 0) {
+    plan.frameCounts = shortenPauses(plan.frameCounts, unmarkedPauses);
+    audio = await synthesizeSentence(cachedRuntime, plan);
+  }
   const referenceProsody = {
     ...measureTiming(plan, audio),
     pitchContoursHz: await getPitchContours(plan, audio),

@@ -61,6 +61,13 @@ export function measureTiming(plan: SentencePlan, audio: PcmAudio): SentenceTimi
   };
 }
 
+export function findUnmarkedPauses(plan: SentencePlan, audio: PcmAudio): TimeSpan[] {
+  const markedStarts = measureTiming(plan, audio).pauses.map((pause) => pause.startSeconds);
+  return getGaps(findSounds(audio)).filter(
+    (gap) => getSpanSeconds(gap) >= MIN_PAUSE_SECONDS && !markedStarts.includes(gap.startSeconds),
+  );
+}
+
 /** Returns the spans of native audio that are not silent. */
 export function findSounds(audio: PcmAudio): TimeSpan[] {
   const blocks = createArray(Math.floor(getDurationSeconds(audio) / BLOCK_SECONDS), (index) => ({
@@ -78,7 +85,7 @@ export function findSounds(audio: PcmAudio): TimeSpan[] {
   return sounds;
 }
 
-export function getGaps(spans: TimeSpan[]): TimeSpan[] {
+function getGaps(spans: TimeSpan[]): TimeSpan[] {
   return spans.slice(1).map((span, index) => ({
     startSeconds: spans[index].endSeconds,
     endSeconds: span.startSeconds,

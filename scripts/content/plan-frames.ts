@@ -1,7 +1,11 @@
 import { cachedRuntime } from "@/scripts/lib/cached-runtime";
+import type { TimeSpan } from "@/src/lib/analysis/pcm";
 import type { WordRendering, WordRepair } from "@/src/lib/content/types";
 import { PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
 import {
+  FRAME_SECONDS,
+  getClipRange,
+  getTokenStartFrames,
   joinPhonemes,
   READING_SPEED,
   type SentenceScript,
@@ -18,6 +22,7 @@ const MAX_PHRASE_END_FRAME_COUNT = 8;
 /** Inside a phrase, a longer last phoneme or separator would be a pause that nobody marked. */
 const MAX_WORD_END_FRAME_COUNT = 4;
 const STRESS_LENGTHENING_FRAME_COUNT = 1;
+const CLOSURE_FRAME_COUNT = 3;
 
 /** Takes the durations that `voice` predicts, with pauses exactly where `script` marks them. */
 export async function planFrameCounts(script: SentenceScript, voice: VoiceName): Promise<number[]> {
@@ -48,6 +53,22 @@ export async function planFrameCounts(script: SentenceScript, voice: VoiceName):
     limitFrameCount(tokenIndex++, MAX_WORD_END_FRAME_COUNT);
   });
   return frameCounts;
+}
+
+/** Returns `frameCounts` with each of `pauses` cut to the length of a stop closure. */
+export function shortenPauses(frameCounts: number[], pauses: TimeSpan[]): number[] {
+  const { startFrame } = getClipRange(frameCounts, 1);
+  const startFrames = getTokenStartFrames(frameCounts);
+  const shortened = [...frameCounts];
+  for (const { startSeconds, endSeconds } of pauses) {
+    const endFrame = startFrame + Math.round(endSeconds / FRAME_SECONDS);
+    const firstFrame = startFrame + Math.round(startSeconds / FRAME_SECONDS) + CLOSURE_FRAME_COUNT;
+    for (let frame = firstFrame; frame < endFrame; frame++) {
+      const tokenIndex = startFrames.findLastIndex((tokenFrame) => tokenFrame <= frame);
+      shortened[tokenIndex] = Math.max(1, shortened[tokenIndex] - 1);
+    }
+  }
+  return shortened;
 }
 
 export async function planWord(

@@ -6,8 +6,8 @@ import type { PcmAudio } from "@/src/lib/analysis/pcm";
 import { resampleAudio } from "@/src/lib/analysis/resample";
 import { getCachedValue } from "./disk-cache";
 
-export const JUDGES_PYTHON = process.env.JUDGES_PYTHON ?? "python3";
-export const JUDGES_DIRECTORY = path.join(PROJECT_DIRECTORY, "scripts/judges");
+const JUDGES_PYTHON = process.env.JUDGES_PYTHON ?? "python3";
+const JUDGES_DIRECTORY = path.join(PROJECT_DIRECTORY, "scripts/judges");
 
 const JUDGE_SAMPLE_RATE_HZ = 16_000;
 

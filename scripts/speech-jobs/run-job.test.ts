@@ -8,6 +8,7 @@ const outputPath = "unused.wav";
 test("analyzes a word without scores", async () => {
   expect(await runJob({ type: "analyze", word: "Right", audioPath })).toEqual({
     status: "measured",
+    cause: null,
     intonation: null,
     rate: null,
     phrasing: null,

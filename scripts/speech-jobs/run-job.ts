@@ -1,9 +1,9 @@
-import { readFile } from "node:fs/promises";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
 import { findSounds } from "@/scripts/content/measure-timing";
 import { normalizeTypography } from "@/scripts/content/spell-out";
 import { cachedRuntime } from "@/scripts/lib/cached-runtime";
 import { getPairReference, getTextReference, type NativeReference } from "@/scripts/lib/references";
-import { writeFileAtomically } from "@/scripts/model/files";
 import {
   getDurationSeconds,
   sliceAudio,
@@ -12,7 +12,7 @@ import {
 } from "@/src/lib/analysis/pcm";
 import { analyzeRecording } from "@/src/lib/analysis/recording-analyzer";
 import { prepareReference } from "@/src/lib/analysis/reference";
-import type { RecordingAnalysis, Scores } from "@/src/lib/analysis/types";
+import type { NotMeasuredCause, RecordingAnalysis, Scores } from "@/src/lib/analysis/types";
 import { decodeWav, encodeWav } from "@/src/lib/analysis/wav";
 import { BUNDLED_PACK } from "@/src/lib/content/bundled-pack";
 import { getWordText, PAIR_SIDES } from "@/src/lib/content/catalog";
@@ -27,6 +27,7 @@ type ConvertResult = { durationSeconds: number };
 type SynthesizeResult = ConvertResult & { words: TimedWord[] };
 type AnalyzeResult = Record<keyof Scores, number | null> & {
   status: RecordingAnalysis["status"];
+  cause: NotMeasuredCause | null;
   words: TimedWord[];
   pauses: TimeSpan[];
   tip: Tip | null;
@@ -67,10 +68,7 @@ async function runSynthesis(job: Job & { type: "synthesize" }): Promise<Synthesi
 
 async function runAnalysis(job: Job & { type: "analyze" }): Promise<AnalyzeResult> {
   const audio = await readAudio(job.audioPath);
-  if (job.word !== undefined) {
-    findWord(job.word, job.pairOrder);
-    return formatUnscoredResult(analyzeRecording(audio, null));
-  }
+  if (job.word !== undefined) return formatUnscoredResult(analyzeRecording(audio, null));
   const { sentence, audio: nativeAudio } = await getReference(job);
   const analysis = analyzeRecording(audio, await prepareReference(sentence, nativeAudio));
   const result = formatUnscoredResult(analysis);
@@ -117,16 +115,17 @@ function findWord(word: string, pairOrder: number | undefined): { pair: Pair; si
   );
 }
 
-function formatUnscoredResult({ status, pitchHz }: RecordingAnalysis): AnalyzeResult {
+function formatUnscoredResult(analysis: RecordingAnalysis): AnalyzeResult {
   return {
-    status,
+    status: analysis.status,
+    cause: analysis.status === "not_measured" ? analysis.cause : null,
     intonation: null,
     rate: null,
     phrasing: null,
     words: [],
     pauses: [],
     tip: null,
-    pitchHz: Array.from(pitchHz, (value) => Number(value.toFixed(1))),
+    pitchHz: Array.from(analysis.pitchHz, (value) => Number(value.toFixed(1))),
   };
 }
 
@@ -143,6 +142,7 @@ async function readAudio(audioPath: string): Promise<PcmAudio> {
 }
 
 async function writeAudio(outputPath: string, audio: PcmAudio): Promise<ConvertResult> {
-  await writeFileAtomically(outputPath, encodeWav(audio));
+  await mkdir(path.dirname(outputPath), { recursive: true });
+  await writeFile(outputPath, encodeWav(audio));
   return { durationSeconds: getDurationSeconds(audio) };
 }

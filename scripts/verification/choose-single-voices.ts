@@ -7,7 +7,7 @@ import type { PairSource, SentenceVoiceSource } from "@/scripts/content/source-s
 import { cachedRuntime } from "@/scripts/lib/cached-runtime";
 import { synthesizeWord } from "@/src/lib/voice/kokoro/word-audio";
 import type { VoiceName } from "@/src/lib/voice/model-vocabulary";
-import { findSentenceFault } from "./check-sentence";
+import { findProsodyFault, findWordingFault } from "./check-sentence";
 import { hasAddedVowel } from "./check-words";
 import type { VoiceSearch } from "./choose-word-voices";
 import { listSentenceBlends } from "./repairs";
@@ -22,14 +22,16 @@ export async function chooseSentenceVoice(
   order: number,
 ): Promise<SentenceVoiceSource | null> {
   const [first, second] = source.ipa.map(convertIpa);
-  const candidates = [DEFAULT_VOICE, ...SPARE_VOICES].flatMap((name) =>
-    listSentenceBlends(first, second).map((blend) => ({ name, blend })),
-  );
-  for (const candidate of candidates) {
-    const reference = await buildSentence(await draftSentence(source, order, candidate));
-    const fault = await findSentenceFault(judges, reference, source.words);
-    if (fault === null) return candidate;
-    onRejection(`${candidate.name}: ${fault}`);
+  for (const name of [DEFAULT_VOICE, ...SPARE_VOICES]) {
+    for (const blend of listSentenceBlends(first, second)) {
+      const reference = await buildSentence(await draftSentence(source, order, { name, blend }));
+      const prosodyFault = await findProsodyFault(judges, reference);
+      const fault = prosodyFault ?? (await findWordingFault(judges, reference, source.words));
+      if (fault === null) return { name, blend };
+      onRejection(`${name}: ${fault}`);
+      // A blend does not change the prosody.
+      if (prosodyFault !== null) break;
+    }
   }
   return null;
 }

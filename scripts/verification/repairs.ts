@@ -6,6 +6,9 @@ import { PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
 const LENGTH_CONTRASTS = ["iɪ", "æɛ", "uʊ", "ɑʌ"];
 /** Weights of a blend away from the other word. */
 const EXAGGERATION_WEIGHTS = [-0.5, -0.9];
+/** Some voices say ɪ and ʊ so openly that "sit" becomes "set". A blend toward i or u raises them. */
+const RAISED_CONTRASTS = ["ɪi", "ʊu"];
+const RAISING_WEIGHTS = [0.3, 0.45];
 
 export function getStressedVowel(phonemes: string): string {
   // English does not tell ɪ from i before ɹ, so "dear" has the vowel of "deal".
@@ -14,9 +17,12 @@ export function getStressedVowel(phonemes: string): string {
 
 /** Returns 1 if the stressed vowel of `phonemes` should be the longer, -1 if the shorter, or 0. */
 export function compareVowelLengths(phonemes: string, otherPhonemes: string): number {
-  const [vowel, otherVowel] = [phonemes, otherPhonemes].map(getStressedVowel);
-  if (LENGTH_CONTRASTS.includes(vowel + otherVowel)) return 1;
-  return LENGTH_CONTRASTS.includes(otherVowel + vowel) ? -1 : 0;
+  if (LENGTH_CONTRASTS.includes(joinVowels(phonemes, otherPhonemes))) return 1;
+  return LENGTH_CONTRASTS.includes(joinVowels(otherPhonemes, phonemes)) ? -1 : 0;
+}
+
+export function canRaiseVowel(phonemes: string, otherPhonemes: string): boolean {
+  return RAISED_CONTRASTS.includes(joinVowels(phonemes, otherPhonemes));
 }
 
 /** Returns the renderings of a word to try, mildest first. Undefined is the model's own. */
@@ -41,8 +47,20 @@ export function listSentenceBlends(first: string, second: string): SentenceVoice
 
 function listWordBlends(phonemes: string, otherPhonemes: string): (Blend | undefined)[] {
   if (phonemes.length !== otherPhonemes.length) return [undefined];
-  const exaggerations = EXAGGERATION_WEIGHTS.map((weight) => ({ phonemes: otherPhonemes, weight }));
+  return listBlendWeights(phonemes, otherPhonemes).map((weight) =>
+    weight === 0 ? undefined : { phonemes: otherPhonemes, weight },
+  );
+}
+
+function listBlendWeights(phonemes: string, otherPhonemes: string): number[] {
   // Most voices say ɛ as openly as æ, so it is always exaggerated.
-  const isMerged = getStressedVowel(phonemes) + getStressedVowel(otherPhonemes) === "ɛæ";
-  return isMerged ? exaggerations : [undefined, ...exaggerations];
+  if (joinVowels(phonemes, otherPhonemes) === "ɛæ") return EXAGGERATION_WEIGHTS;
+  if (!canRaiseVowel(phonemes, otherPhonemes)) return [0, ...EXAGGERATION_WEIGHTS];
+  // Before l, these vowels can also merge with the other word's.
+  const isBeforeL = phonemes.includes(`${getStressedVowel(phonemes)}l`);
+  return isBeforeL ? [0, EXAGGERATION_WEIGHTS[0], RAISING_WEIGHTS[0]] : [0, ...RAISING_WEIGHTS];
+}
+
+function joinVowels(phonemes: string, otherPhonemes: string): string {
+  return getStressedVowel(phonemes) + getStressedVowel(otherPhonemes);
 }

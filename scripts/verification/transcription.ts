@@ -34,11 +34,15 @@ function getLetters(text: string): string {
 }
 
 async function getSounds(text: string): Promise<string> {
-  // An unknown word in -ie is most likely a known one in -y.
-  const spellings = spellOutText(text).map((word) => word.replace(/ie$/, "y"));
+  // The recognizers misspell rare words in these ways: "cheesie", "shewed".
+  const spellings = spellOutText(text).map((word) =>
+    word.replace(/ie$/, "y").replace(/ewed$/, "ooed"),
+  );
   // A recognizer can write letters that have no pronunciation, and they match nothing.
   const words = spellings.map((word) => pronounceWord(word).catch(() => "?"));
-  return Array.from((await Promise.all(words)).join(""))
-    .filter((symbol) => !isStressMark(symbol))
-    .join("");
+  const symbols = Array.from((await Promise.all(words)).join("")).filter(
+    (symbol) => !isStressMark(symbol),
+  );
+  // Many Americans say "caught" and "cot" alike, and so the recognizers confuse them.
+  return symbols.join("").replace(/ɔ(?!ɹ)/g, "ɑ");
 }

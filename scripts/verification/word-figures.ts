@@ -1,4 +1,5 @@
 import type { PairDraft } from "@/scripts/content/draft-pack";
+import { createShareFigure } from "@/scripts/evaluation/statistics";
 import { mapWithProgress } from "@/scripts/lib/command";
 import type { Figure } from "@/scripts/lib/figures";
 import type { Judges, RecognizerName } from "@/scripts/lib/judges";
@@ -7,22 +8,8 @@ import { getVoiceSex } from "./acoustic-measures";
 import { TARGET_VOICE_COUNT } from "./choose-word-voices";
 import { createWordClip, measureMargin } from "./word-clips";
 
-const MIN_FORCED_CHOICE_PERCENT = 98;
-
-export function createShareFigure(
-  name: string,
-  outcomes: boolean[],
-  minimumPercent?: number,
-): Figure {
-  const count = outcomes.filter(Boolean).length;
-  return {
-    name,
-    value: (100 * count) / outcomes.length,
-    unit: "%",
-    target: minimumPercent === undefined ? undefined : { atLeast: minimumPercent },
-    detail: `${count} of ${outcomes.length}`,
-  };
-}
+export const COMPLETE_TARGET = { atLeast: 100 };
+const FORCED_CHOICE_TARGET = { atLeast: 98 };
 
 /** Describes the voices that were chosen for `pairs`. */
 export async function measureWordFigures(judges: Judges, pairs: PairDraft[]): Promise<Figure[]> {
@@ -35,7 +22,7 @@ export async function measureWordFigures(judges: Judges, pairs: PairDraft[]): Pr
     createShareFigure(
       "Pairs with a voice",
       pairs.map(({ voices }) => voices.length > 0),
-      100,
+      COMPLETE_TARGET,
     ),
     createShareFigure(
       "Pairs with three voices",
@@ -48,7 +35,7 @@ export async function measureWordFigures(judges: Judges, pairs: PairDraft[]): Pr
     createShareFigure(
       "Forced choice, wav2vec2 (used for selection)",
       await runForcedChoices(judges, "wav2vec2", pairs),
-      MIN_FORCED_CHOICE_PERCENT,
+      FORCED_CHOICE_TARGET,
     ),
     createShareFigure(
       "Forced choice, whisper-base (used for selection)",
