@@ -7,6 +7,7 @@ from importlib.metadata import distribution
 import kaldi_native_fbank
 import numpy as np
 import torch
+
 from recognizers import SAMPLE_RATE, Samples
 
 MEL_BAND_COUNT = 80

@@ -13,6 +13,8 @@ import type { VoiceProfile } from "./voice-profile";
 
 /** The encoder marks unvoiced frames with an F0 near 0, and passes through low values around them. */
 const MIN_VOICED_HZ = 60;
+/** A final fall ends about 7 semitones below the median, and under 60 Hz it has no clear pitch. */
+const MIN_MEDIAN_PITCH_HZ = 90;
 /** The shares of a conversion's time that have passed after the encoder and after the decoder. */
 const ENCODED_PROGRESS = 0.1;
 const DECODED_PROGRESS = 0.8;
@@ -39,7 +41,7 @@ export async function convertVoice(
   { signal, onProgress }: ConversionOptions = {},
 ): Promise<PcmAudio> {
   onProgress?.(ENCODED_PROGRESS);
-  const { medianPitchHz } = profile;
+  const medianPitchHz = Math.max(profile.medianPitchHz, MIN_MEDIAN_PITCH_HZ);
   const pitchHz = transposePitch(source.pitchHz, medianPitchHz);
   const decoded = await source.decode(
     pitchHz,

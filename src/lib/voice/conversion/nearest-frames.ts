@@ -20,20 +20,17 @@ type Neighbour = { frame: number; distance: number };
 
 /**
  * Returns a function from an index of `cepstra` to the mean cepstrum of its nearest profile frames.
- * Call it in frame order: in a large profile each call scans another subset, and also tries the
+ * Call it in frame order: in a large profile each call scans only a subset, and also tries the
  * successors of the previous call's neighbours, so a good match, once found, is followed.
  */
 export function createFrameMatcher(
   profileFrames: Int8Array,
   cepstra: number[][],
 ): (frame: number) => number[] {
-  const candidateCount = profileFrames.length / FRAME_BYTES - 2 * CONTEXT_FRAMES;
-  const subsets = createArray<number[]>(Math.ceil(candidateCount / MAX_CANDIDATE_COUNT), () => []);
-  const lastCandidate = CONTEXT_FRAMES + candidateCount - 1;
-  // Successive subsets move backwards, because moving with the query would repeat its alignments.
-  for (let index = 0; index < candidateCount; index++) {
-    subsets[index % subsets.length].push(lastCandidate - index);
-  }
+  const lastCandidate = profileFrames.length / FRAME_BYTES - 1 - CONTEXT_FRAMES;
+  const stride = Math.ceil(lastCandidate / MAX_CANDIDATE_COUNT);
+  const subset: number[] = [];
+  for (let frame = CONTEXT_FRAMES; frame <= lastCandidate; frame += stride) subset.push(frame);
   let nearestFrames: number[] = [];
 
   return (frame) => {
@@ -45,11 +42,7 @@ export function createFrameMatcher(
     const successors = nearestFrames.map((nearestFrame) =>
       Math.min(nearestFrame + 1, lastCandidate),
     );
-    nearestFrames = findNearestFrames(
-      profileFrames,
-      successors.concat(subsets[frame % subsets.length]),
-      query,
-    );
+    nearestFrames = findNearestFrames(profileFrames, successors.concat(subset), query);
     const nearestCepstra = nearestFrames.map((nearestFrame) =>
       decodeCepstrum(profileFrames, nearestFrame),
     );
