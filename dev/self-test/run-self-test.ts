@@ -11,7 +11,7 @@ import { buildVoiceProfile } from "@/src/lib/voice/conversion/build-voice-profil
 const RECORDING_DURATION_MS = 6_000;
 const AUDIO_PATH = "self-test.wav";
 
-export type SelfTestOptions = {
+type SelfTestOptions = {
   device: DeviceServices;
   sentence: Sentence;
   /** Resolves when the tester is ready to read the sentence aloud. */

@@ -8,7 +8,7 @@ export type Figure = {
   detail?: string;
 };
 
-export function meetsTarget({ value, target }: Figure): boolean {
+function meetsTarget({ value, target }: Figure): boolean {
   if (target === undefined) return true;
   return "atLeast" in target ? value >= target.atLeast : value <= target.atMost;
 }

@@ -3,7 +3,7 @@
  * `output = outputTransform * ((kernelTransform * kernel) .* (inputTransform * tile))`.
  * Each field here is one row of the first two matrices and one column of the third.
  */
-export type FourierProduct = { input: number[]; kernel: number[]; output: number[] };
+type FourierProduct = { input: number[]; kernel: number[]; output: number[] };
 
 /** The precision of float32 at the size of the output coefficients. */
 const COEFFICIENT_DECIMALS = 9;

@@ -5,7 +5,7 @@ export type TensorMap = Record<string, Tensor>;
 
 export type GraphName = "encoder" | "decoder";
 
-export type InferenceErrorCode = "model_missing" | "model_corrupt" | "cancelled" | "run_failed";
+type InferenceErrorCode = "model_missing" | "model_corrupt" | "cancelled" | "run_failed";
 
 export class InferenceError extends Error {
   override readonly name = "InferenceError";

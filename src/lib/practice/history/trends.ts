@@ -30,7 +30,7 @@ export type ScoreTrends = {
 
 export type ContrastResult = TrialCounts & { contrast: Contrast; accuracy: number };
 
-export type Trends = {
+type Trends = {
   /** Null until two days have scores. */
   scores: ScoreTrends | null;
   /** Lowest accuracy first. */
