@@ -11,7 +11,7 @@ const OPSET_VERSION = 20;
 export type Graph = { nodes: onnx.NodeProto[]; initializers: onnx.TensorProto[] };
 
 /** Float32 inputs or outputs by name. A string in a shape names a dynamic dimension. */
-export type ValueShapes = Record<string, (number | string)[]>;
+type ValueShapes = Record<string, (number | string)[]>;
 
 export type GraphSignature = { inputs: ValueShapes; outputs: ValueShapes };
 
