@@ -9,6 +9,7 @@ import numpy as np
 import parselmouth
 import torch
 import transformers
+
 from acoustics import measure_acoustics
 from praat import resynthesize_sound, track_pitch
 from recognizers import SAMPLE_RATE, load_recognizer
