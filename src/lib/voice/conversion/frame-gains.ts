@@ -16,7 +16,7 @@ const MAX_DEVIATION_DB = 20;
 /** The bands overlap, which blurs a gain curve. Adding this much of its detail compensates. */
 const SHARPENING_SHARE = 0.4;
 
-export type Equalizer = {
+type Equalizer = {
   /** The smooth difference between the learner's average spectrum and that of the decoded audio. */
   gainsDb: number[];
   /** For each band, from 0 where the recordings lack it to 1. */

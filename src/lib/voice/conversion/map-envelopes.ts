@@ -29,7 +29,7 @@ const FORMANT_WEIGHTS = BAND_CENTRES_HZ.map(
   (bandHz) => computeRamp(bandHz, 250, 400) * computeRamp(bandHz, 4100, 2700),
 );
 
-export type MappingContext = {
+type MappingContext = {
   frames: SourceFrame[];
   profile: VoiceProfile;
   /** The smooth difference between the two average spectra, which every frame receives. */
