@@ -15,3 +15,8 @@ test("lengthens the long vowel of a length contrast and shortens the short one",
 test("never blends words of different lengths", () => {
   expect(listWordRepairs("ʧˈiz", "ʧˈizi")).toEqual([undefined]);
 });
+
+test("lengthens the vowel before the voiced consonant of a final voicing contrast", () => {
+  expect(listWordRepairs("bˈæɡ", "bˈæk")[0]).toEqual({ vowelFrameOffset: 3 });
+  expect(listWordRepairs("bˈæk", "bˈæɡ")[0]).toBeUndefined();
+});

@@ -4,6 +4,10 @@ import { PRIMARY_STRESS } from "@/src/lib/voice/kokoro/alphabet";
 
 /** In each of these contrasts the first vowel is the longer one. */
 const LENGTH_CONTRASTS = ["iɪ", "æɛ", "uʊ", "ɑʌ"];
+/** The voiced consonant comes first. */
+const VOICING_CONTRASTS = ["bp", "dt", "ɡk", "vf", "zs", "ʤʧ"];
+/** A longer vowel is the main cue to a voiced final consonant, and the model adds only about 30 ms. */
+const VOICING_FRAME_OFFSET = 3;
 /** Weights of a blend away from the other word. */
 const EXAGGERATION_WEIGHTS = [-0.5, -0.9];
 /** Some voices say ɪ and ʊ so openly that "sit" becomes "set". A blend toward i or u raises them. */
@@ -25,13 +29,21 @@ export function canRaiseVowel(phonemes: string, otherPhonemes: string): boolean 
   return RAISED_CONTRASTS.includes(joinVowels(phonemes, otherPhonemes));
 }
 
-/** Returns the renderings of a word to try, mildest first. Undefined is the model's own. */
+/** Returns the renderings of a word in the order in which to try them. Undefined is the model's own. */
 export function listWordRepairs(
   phonemes: string,
   otherPhonemes: string,
 ): (WordRepair | undefined)[] {
   const lengthSign = compareVowelLengths(phonemes, otherPhonemes);
-  return listWordBlends(phonemes, otherPhonemes).map((blend, index) => {
+  const blends = listWordBlends(phonemes, otherPhonemes);
+  if (VOICING_CONTRASTS.includes(phonemes.slice(-1) + otherPhonemes.slice(-1))) {
+    // A lengthened ʌ can turn into another vowel, so the model's own rendering is the last resort.
+    return [
+      ...blends.map((blend) => ({ vowelFrameOffset: VOICING_FRAME_OFFSET, blend })),
+      undefined,
+    ];
+  }
+  return blends.map((blend, index) => {
     if (lengthSign === 0) return blend && { blend };
     // The model makes both vowels of a length contrast about as long, so they always move.
     return { vowelFrameOffset: lengthSign * (index === 0 ? 1 : 2), blend };
