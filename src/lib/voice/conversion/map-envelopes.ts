@@ -18,7 +18,7 @@ const FORMANT_SHARE = 0.8;
 const UNVOICED_OUTLINE_SHARE = 0.5;
 const UNVOICED_DETAIL_SHARE = 0.9;
 /** The share of the change to a pair word's formants that is undone at the end. */
-const PAIR_WORD_REVERSAL_SHARE = 0.5;
+const PAIR_WORD_REVERSAL_SHARE = 0.75;
 /** The outline of an envelope, which tells fricatives apart, is its mean over about five bands. */
 const OUTLINE_PASS_COUNT = 10;
 /** The share of a frame's change that comes from its two neighbours in time. It prevents warble. */
