@@ -3,6 +3,10 @@ import { computeDotProduct, computeMedian, convertHzToSemitones, createArray } f
 
 /** Shorter runs of voicing are tracking errors or the edges of consonants. */
 const MIN_RUN_FRAMES = 4;
+/** A voice glides up this high. A stretch under 100 ms that jumps there is an octave error. */
+const HIGH_SEMITONES = 7;
+const MIN_HIGH_RUN_FRAMES = 10;
+const MAX_GLIDE_STEP_SEMITONES = 3;
 /** Creak lies about an octave below the voice. Only an octave error lies further above it. */
 const MIN_SEMITONES = -8;
 const MAX_SEMITONES = 14;
@@ -29,10 +33,17 @@ export function convertPitchToContour(pitchHz: ArrayLike<number>): Contour {
   });
 }
 
-export function removeShortRuns(contour: Contour): Contour {
+export function removeTrackingErrors(contour: Contour): Contour {
   const cleaned = contour.slice();
   for (const { start, end } of findRuns(contour.length, (frame) => contour[frame] !== null)) {
     if (end - start < MIN_RUN_FRAMES) cleaned.fill(null, start, end);
+  }
+  const isHigh = (frame: number): boolean => (contour[frame] ?? 0) > HIGH_SEMITONES;
+  for (const { start, end } of findRuns(contour.length, isHigh)) {
+    const step = (contour[start] ?? 0) - (contour[start - 1] ?? 0);
+    if (end - start < MIN_HIGH_RUN_FRAMES && step > MAX_GLIDE_STEP_SEMITONES) {
+      cleaned.fill(null, start, end);
+    }
   }
   return cleaned;
 }

@@ -2,7 +2,7 @@ import { prepareBundledReference } from "@/test/sentence-readings";
 import { readSentenceAudio } from "@/test/voice-samples";
 import { detectSpeech } from "./detect-speech";
 import { extractFeatures, type FrameFeatures } from "./frame-features";
-import { convertSemitonesToHz } from "./math";
+import { convertSemitonesToHz, findMaxIndex } from "./math";
 import { measureSentence } from "./measure-sentence";
 import type { Reference } from "./reference";
 
@@ -45,6 +45,13 @@ test("the score falls as the pitch range narrows", () => {
 
   expect(medium).toBeLessThan(wide - 10);
   expect(narrow).toBeLessThan(medium - 10);
+});
+
+test("a brief octave error does not lower the score", () => {
+  const loudestFrame = findMaxIndex(reference.levelsDb);
+  const contour = scaleNativeContour(1).fill(12, loudestFrame - 3, loudestFrame + 3);
+
+  expect(measureContour(contour).scores.intonation).toBeGreaterThanOrEqual(95);
 });
 
 test("a plain downward glide scores below native speakers", () => {

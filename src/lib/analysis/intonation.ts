@@ -1,5 +1,5 @@
 import type { Alignment } from "./align";
-import { convertPitchToContour, removeShortRuns, smoothValues, type Contour } from "./contour";
+import { convertPitchToContour, removeTrackingErrors, smoothValues, type Contour } from "./contour";
 import { findNearestContour, type PitchSample } from "./contour-distance";
 import type { DetectedSpeech } from "./detect-speech";
 import type { FrameFeatures } from "./frame-features";
@@ -56,7 +56,7 @@ function collectPitchSamples(
   { levelsDb }: Reference,
 ): PitchSample[] {
   const wordPitchHz = pitchHz.map((value, frame) => (referenceFrames[frame] === null ? 0 : value));
-  const contour = removeShortRuns(convertPitchToContour(wordPitchHz));
+  const contour = removeTrackingErrors(convertPitchToContour(wordPitchHz));
   const weights = contour.map((semitones, frame) =>
     semitones === null ? 0 : computeFrameWeight(semitones, periodicity[frame], speechDbfs),
   );

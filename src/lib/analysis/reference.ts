@@ -1,6 +1,6 @@
 import type { Sentence } from "@/src/lib/content/types";
 import { createAcceptedContours } from "./accepted-contours";
-import { computeMedianPitchHz, convertPitchToContour, removeShortRuns } from "./contour";
+import { computeMedianPitchHz, convertPitchToContour, removeTrackingErrors } from "./contour";
 import { detectSpeech } from "./detect-speech";
 import { extractFeatures } from "./frame-features";
 import { convertSpanToRange, findRuns, type FrameRange } from "./frames";
@@ -40,7 +40,7 @@ export async function prepareReference(sentence: Sentence, audio: PcmAudio): Pro
     );
   }
 
-  const contour = removeShortRuns(convertPitchToContour(speech.pitchHz));
+  const contour = removeTrackingErrors(convertPitchToContour(speech.pitchHz));
   return {
     sentence,
     wordRanges: trimSilences(labelledRanges, levelsDb),

@@ -12,7 +12,7 @@ const MIN_PARTIAL_MARGIN = 0.02;
 /** The right words fit better in their own order than rotated by these shares of their length. */
 const ROTATIONS = [1 / 3, 1 / 2, 2 / 3];
 /** At the reference's rate, right readings have a margin of about 0.3 and others of about 0.02. */
-const MIN_ORDER_MARGIN = 0.1;
+const MIN_ORDER_MARGIN = 0.115;
 /** The margin shrinks as speech slows, and at this rate ratio it no longer tells them apart. */
 const MIN_JUDGED_RATE_RATIO = 0.45;
 

@@ -23,7 +23,10 @@ export function computePitchRangeRatio({ learner, reference }: Contours): number
 }
 
 export function hasWrongFinalTone(contours: Contours, { finalTone }: Sentence): boolean {
-  const rise = computeFinalRise(contours.learner);
+  // Pitch where the reference has none is a tracking error in a final consonant.
+  const rise = computeFinalRise(
+    contours.learner.map((value, frame) => (contours.reference[frame] === null ? null : value)),
+  );
   const error = rise - computeFinalRise(contours.reference);
   return finalTone === "rise"
     ? rise < MIN_RISE_SEMITONES && error < -MIN_FINAL_TONE_ERROR_SEMITONES
