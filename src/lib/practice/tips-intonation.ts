@@ -10,6 +10,8 @@ type Contour = Contours["learner"];
 /** The final tone is the pitch of the last 100 ms of voice against the 400 ms before them. */
 const FINAL_FRAME_COUNT = 10;
 const PRE_FINAL_FRAME_COUNT = 40;
+/** Above the median, so that a falling accent after low words does not count as a rise. */
+const PRE_FINAL_QUANTILE = 0.75;
 /** Listeners hear a final movement of about this size as a rise. */
 const MIN_RISE_SEMITONES = 1.5;
 /** Smaller differences from the native contour are within the variation of one speaker. */
@@ -23,10 +25,7 @@ export function computePitchRangeRatio({ learner, reference }: Contours): number
 }
 
 export function hasWrongFinalTone(contours: Contours, { finalTone }: Sentence): boolean {
-  // Pitch where the reference has none is a tracking error in a final consonant.
-  const rise = computeFinalRise(
-    contours.learner.map((value, frame) => (contours.reference[frame] === null ? null : value)),
-  );
+  const rise = computeFinalRise(contours.learner);
   const error = rise - computeFinalRise(contours.reference);
   return finalTone === "rise"
     ? rise < MIN_RISE_SEMITONES && error < -MIN_FINAL_TONE_ERROR_SEMITONES
@@ -66,7 +65,9 @@ function computePitchRange(contour: Contour): number {
 function computeFinalRise(contour: Contour): number {
   const values = contour.filter((value) => value !== null);
   const preFinal = values.slice(-FINAL_FRAME_COUNT - PRE_FINAL_FRAME_COUNT, -FINAL_FRAME_COUNT);
-  return computeMedian(values.slice(-FINAL_FRAME_COUNT)) - computeMedian(preFinal);
+  return (
+    computeMedian(values.slice(-FINAL_FRAME_COUNT)) - computeQuantile(preFinal, PRE_FINAL_QUANTILE)
+  );
 }
 
 function selectVoicedValues(contour: Contour, span: TimeSpan): number[] {
