@@ -5,6 +5,9 @@ import { createTestDevice, startTestServices } from "@/test/test-device";
 import { saveTestSession } from "@/test/test-storage";
 import { createLearnerReading } from "@/test/voice-samples";
 
+// Building the profile yields through timers, which the previous test's render left faked.
+beforeEach(() => jest.useRealTimers());
+
 async function openResetDialog() {
   const device = createTestDevice();
   const services = await startTestServices(device);
