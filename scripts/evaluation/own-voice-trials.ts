@@ -12,7 +12,7 @@ import { computeWordErrorRate } from "@/src/lib/practice/recognition/word-error-
 import { buildVoiceProfile } from "@/src/lib/voice/conversion/build-voice-profile";
 import { createKokoroSynth } from "@/src/lib/voice/kokoro/kokoro-synth";
 import type { Clip } from "./corpus";
-import { computeCorrelation } from "./statistics";
+import { correlatePitch, type PitchCorrelations } from "./own-voice-pitch";
 
 const CATALOG = createCatalog(BUNDLED_PACK);
 const MAX_PROFILE_RECORDING_COUNT = 3;
@@ -30,7 +30,7 @@ type Intelligibility = {
 export type Trial = {
   isSpeakerIdentified: boolean;
   speakerCosine: number;
-  pitchCorrelation: number;
+  pitchCorrelations: PitchCorrelations;
   native: Intelligibility;
   rendition: Intelligibility;
 };
@@ -55,7 +55,7 @@ export async function runTrials(judges: Judges, speakers: Clip[][]): Promise<Tri
       trials.push({
         isSpeakerIdentified: cosines[speakerIndex] === Math.max(...cosines),
         speakerCosine: cosines[speakerIndex],
-        pitchCorrelation: await correlatePitch(judges, native.audio, rendition),
+        pitchCorrelations: await correlatePitch(judges, native.audio, rendition),
         native: await judgeIntelligibility(judges, native.sentence, native.audio),
         rendition: await judgeIntelligibility(judges, native.sentence, rendition),
       });
@@ -77,19 +77,6 @@ async function enrolSpeaker(judges: Judges, clips: Clip[]): Promise<number[]> {
   const mean = computeColumnMeans(embeddings, embeddings[0].length);
   const length = Math.hypot(...mean);
   return mean.map((value) => value / length);
-}
-
-/** Pearson's r of Praat's log F0, over the frames that are voiced in both clips. */
-async function correlatePitch(
-  judges: Judges,
-  native: PcmAudio,
-  rendition: PcmAudio,
-): Promise<number> {
-  const nativeHz = (await judges.trackPitch(native)).pitchHz;
-  const renditionHz = (await judges.trackPitch(rendition)).pitchHz;
-  const selectVoiced = (pitchHz: number[]): number[] =>
-    pitchHz.filter((_, frame) => nativeHz[frame] > 0 && renditionHz[frame] > 0).map(Math.log);
-  return computeCorrelation(selectVoiced(nativeHz), selectVoiced(renditionHz));
 }
 
 async function judgeIntelligibility(

@@ -2,6 +2,7 @@ import type { Figure } from "@/scripts/lib/figures";
 import type { Judges } from "@/scripts/lib/judges";
 import { computeMean, computeMedian } from "@/src/lib/analysis/math";
 import { readCorpusSet, type Clip, type Corpus } from "./corpus";
+import type { PitchCorrelations } from "./own-voice-pitch";
 import { runTrials, type Trial } from "./own-voice-trials";
 
 /** The 8 female and 8 male speechocean762 speakers on whom the conversion was tuned. */
@@ -31,7 +32,8 @@ export async function evaluateOwnVoice({ directory }: Corpus, judges: Judges): P
     { ...summarizeIdentification(noisyGroup, noisyTrials), target: { atLeast: 80 } },
     { ...summarizeCosine(noisyGroup, noisyTrials), target: { atLeast: 0.55 } },
     { ...summarizeWordErrors(trials), target: { atMost: 2 } },
-    { ...summarizePitch(trials), target: { atLeast: 0.95 } },
+    { ...summarizePitch("default", trials), target: { atLeast: 0.95 } },
+    { ...summarizePitch("adapted", trials), target: { atLeast: 0.95 } },
     { ...summarizePairs(trials), target: { atLeast: 97 } },
   ];
 }
@@ -70,10 +72,10 @@ function summarizeWordErrors(trials: Trial[]): Figure {
   };
 }
 
-function summarizePitch(trials: Trial[]): Figure {
-  const correlations = trials.map((trial) => trial.pitchCorrelation);
+function summarizePitch(range: keyof PitchCorrelations, trials: Trial[]): Figure {
+  const correlations = trials.map((trial) => trial.pitchCorrelations[range]);
   return {
-    name: "Mean F0 correlation with the native audio",
+    name: `Mean F0 correlation with the native audio, ${range} pitch range`,
     value: computeMean(correlations),
     unit: "",
     detail: `median ${computeMedian(correlations).toFixed(3)}`,

@@ -13,8 +13,9 @@ CHILD_FORMANT_RATIO = 1.2
 CHILD_PITCH_HZ = 320
 
 
-def track_pitch(sound: parselmouth.Sound) -> dict:
-    pitch = sound.to_pitch(TIME_STEP_SECONDS, PITCH_FLOOR_HZ, PITCH_CEILING_HZ)
+def track_pitch(sound: parselmouth.Sound, range_hz: list[float] | None) -> dict:
+    floor_hz, ceiling_hz = range_hz or (PITCH_FLOOR_HZ, PITCH_CEILING_HZ)
+    pitch = sound.to_pitch(TIME_STEP_SECONDS, floor_hz, ceiling_hz)
     return {"startSeconds": pitch.x1, "pitchHz": pitch.selected_array["frequency"].tolist()}
 
 

@@ -28,7 +28,7 @@ def handle_request(request: dict[str, Any]) -> object:
             sound = parselmouth.Sound(samples, SAMPLE_RATE)
             return measure_acoustics(sound, request["maxFormantHz"])
         case "pitch":
-            return track_pitch(parselmouth.Sound(samples, SAMPLE_RATE))
+            return track_pitch(parselmouth.Sound(samples, SAMPLE_RATE), request.get("rangeHz"))
         case "resynthesize":
             sound = resynthesize_sound(parselmouth.Sound(samples, SAMPLE_RATE), request["edit"])
             return base64.b64encode(sound.values[0].astype(np.float32).tobytes()).decode()

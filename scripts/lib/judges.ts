@@ -38,7 +38,10 @@ export interface Judges {
   ): Promise<number[]>;
   measureAcoustics(audio: PcmAudio, maxFormantHz: number): Promise<Acoustics>;
   /** Praat's own frames, 10 ms apart from `startSeconds`. 0 is unvoiced. */
-  trackPitch(audio: PcmAudio): Promise<{ startSeconds: number; pitchHz: number[] }>;
+  trackPitch(
+    audio: PcmAudio,
+    rangeHz?: [floor: number, ceiling: number],
+  ): Promise<{ startSeconds: number; pitchHz: number[] }>;
   resynthesizeSpeech(audio: PcmAudio, edit: SpeechEdit): Promise<PcmAudio>;
   /** Returns the CAM++ speaker embedding, which has unit length. */
   embedSpeaker(audio: PcmAudio): Promise<number[]>;
@@ -69,7 +72,7 @@ export async function runWithJudges<Result>(
         requestVerdict(audio, { task: "score", recognizer, candidates }),
       measureAcoustics: (audio, maxFormantHz) =>
         requestVerdict(audio, { task: "measure", maxFormantHz }),
-      trackPitch: (audio) => requestVerdict(audio, { task: "pitch" }),
+      trackPitch: (audio, rangeHz) => requestVerdict(audio, { task: "pitch", rangeHz }),
       resynthesizeSpeech: async (audio, edit) => {
         const base64 = await requestVerdict<string>(audio, { task: "resynthesize", edit });
         const { buffer } = new Uint8Array(Buffer.from(base64, "base64"));

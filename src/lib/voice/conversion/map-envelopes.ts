@@ -1,4 +1,5 @@
-import { computeRamp } from "@/src/lib/analysis/math";
+import { computeDotProduct, computeRamp, computeSum } from "@/src/lib/analysis/math";
+import type { Equalizer } from "./frame-gains";
 import { fitTransport } from "./gaussian-transport";
 import { mapTimeSliced } from "./map-time-sliced";
 import { createFrameMatcher } from "./nearest-frames";
@@ -12,44 +13,46 @@ import {
 import { addScaled, interpolateVectors, applyBinomialFilter, subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
 
-/** The shares of the distance to the learner's envelope that a frame moves. */
+/** The covariance of a few sentences depends on their words as well as on the voice. */
+const VOICED_COVARIANCE_SHARE = 0.5;
+/** The shares of the distance to the learner's envelope that an unvoiced frame moves. */
 const UNVOICED_TRANSPORT_SHARE = 0.5;
-const FORMANT_SHARE = 0.8;
 const UNVOICED_OUTLINE_SHARE = 0.5;
 const UNVOICED_DETAIL_SHARE = 0.9;
+/** Formants at a greater RMS distance belong to another sound, and not only to another voice. */
+const SAME_SOUND_DISTANCE_DB = 4.5;
 /** The share of the change to a pair word's formants that is undone at the end. */
-const PAIR_WORD_REVERSAL_SHARE = 0.75;
+const PAIR_WORD_REVERSAL_SHARE = 0.9;
 /** The outline of an envelope, which tells fricatives apart, is its mean over about five bands. */
 const OUTLINE_PASS_COUNT = 10;
-/** The share of a frame's change that comes from its two neighbours in time. It prevents warble. */
-const SMOOTHING_SHARE = 0.4;
+/** The share of a frame's change that comes from its two neighbours in time. It limits warble. */
+const SMOOTHING_SHARE = 0.2;
 
 /** 1 where the first three formants lie. They carry the pronunciation, and so the learner's errors. */
 const FORMANT_WEIGHTS = BAND_CENTRES_HZ.map(
-  (bandHz) => computeRamp(bandHz, 250, 400) * computeRamp(bandHz, 4100, 2700),
+  (bandHz) => computeRamp(bandHz, 150, 300) * computeRamp(bandHz, 4100, 2700),
 );
+const FORMANT_WEIGHT_SUM = computeSum(FORMANT_WEIGHTS);
 
 type MappingContext = {
   frames: SourceFrame[];
   profile: VoiceProfile;
-  /** The smooth difference between the two average spectra, which every frame receives. */
-  equalizerDb: number[];
+  equalizer: Equalizer;
   signal?: AbortSignal;
 };
 
-/** Returns, for each frame, the cepstrum that it should have in the learner's voice. */
+/** Returns, for each frame, the change of its band levels in dB that gives the learner's voice. */
 export async function mapEnvelopes(context: MappingContext): Promise<number[][]> {
   const transported = await transportFrames(context);
-  const matched = await moveToNearestFrames(context, transported);
-  const restored = await restoreCovariance(context, await smoothChanges(context, matched));
-  return protectPairWords(context, restored);
+  const changesDb = await moveToNearestFrames(context, transported);
+  return protectPairWords(context, await smoothChanges(context, changesDb));
 }
 
-/** Matches the mean and covariance of the learner's voiced frames, and of the unvoiced ones. */
+/** Approaches the mean and covariance of the learner's voiced frames, and of the unvoiced ones. */
 async function transportFrames({
   frames,
   profile,
-  equalizerDb,
+  equalizer,
   signal,
 }: MappingContext): Promise<number[][]> {
   const unvoicedFrames = frames.filter((frame) => !isVoiced(frame) && frame.audibleWeight > 0.5);
@@ -57,19 +60,20 @@ async function transportFrames({
   const transportVoiced = await fitTransport(
     frames.filter(isVoiced).map(getCepstrum),
     profile.voicedGaussian,
+    VOICED_COVARIANCE_SHARE,
   );
   const transportUnvoiced = await fitTransport(
     unvoicedFrames.map(getCepstrum),
     profile.unvoicedGaussian,
   );
-  const equalizer = convertLevelsToCepstrum(equalizerDb);
+  const equalizerCepstrum = convertLevelsToCepstrum(equalizer.gainsDb);
 
   function transportFrame(frame: SourceFrame): number[] {
     const { cepstrum, voicedWeight } = frame;
     if (voicedWeight === 1) return transportVoiced(cepstrum);
     const share = UNVOICED_TRANSPORT_SHARE * getUnvoicedScale(frame);
     const unvoiced = interpolateVectors(
-      addScaled(cepstrum, equalizer, 1),
+      addScaled(cepstrum, equalizerCepstrum, 1),
       transportUnvoiced(cepstrum),
       share,
     );
@@ -79,22 +83,21 @@ async function transportFrames({
   return mapTimeSliced(frames, transportFrame, signal);
 }
 
+/** Returns the changes from the decoded band levels, which include the transport to `cepstra`. */
 function moveToNearestFrames(
   { frames, profile, signal }: MappingContext,
   cepstra: number[][],
 ): Promise<number[][]> {
-  const findNearestMean = createFrameMatcher(concatenateFrames(profile.recordings), cepstra);
+  const findNearestMean = createFrameMatcher(concatenateFrames(profile.recordings));
 
   function moveFrame(cepstrum: number[], index: number): number[] {
-    if (frames[index].audibleWeight === 0) return cepstrum;
+    const frame = frames[index];
+    const transportDb = convertCepstrumToLevels(subtractVectors(cepstrum, frame.cepstrum));
+    if (frame.audibleWeight === 0) return transportDb;
     const differencesDb = convertCepstrumToLevels(
-      subtractVectors(findNearestMean(index), cepstrum),
+      subtractVectors(findNearestMean(cepstrum), cepstrum),
     );
-    return addScaled(
-      cepstrum,
-      convertLevelsToCepstrum(limitMovement(frames[index], differencesDb)),
-      1,
-    );
+    return addScaled(transportDb, limitMovement(frame, differencesDb), 1);
   }
 
   return mapTimeSliced(cepstra, moveFrame, signal);
@@ -103,7 +106,7 @@ function moveToNearestFrames(
 /** Returns the part of `differencesDb` that changes the voice more than the pronunciation. */
 function limitMovement(frame: SourceFrame, differencesDb: number[]): number[] {
   const { voicedWeight, pairWordWeight } = frame;
-  const formantShare = FORMANT_SHARE * (1 - pairWordWeight);
+  const formantShare = computeFormantShare(differencesDb) * (1 - pairWordWeight);
   const voicedDb = differencesDb.map(
     (differenceDb, band) =>
       voicedWeight * differenceDb * (1 - FORMANT_WEIGHTS[band] * (1 - formantShare)),
@@ -118,59 +121,47 @@ function limitMovement(frame: SourceFrame, differencesDb: number[]): number[] {
   return addScaled(voicedDb, unvoicedDb, unvoicedWeight);
 }
 
+/** 1 for the same sound. It falls with the squared distance where the profile lacks the sound. */
+function computeFormantShare(differencesDb: number[]): number {
+  const squares = applyBinomialFilter(differencesDb, 2).map((value) => value * value);
+  const meanSquare = computeDotProduct(FORMANT_WEIGHTS, squares, 0) / FORMANT_WEIGHT_SUM;
+  return Math.min(1, SAME_SOUND_DISTANCE_DB ** 2 / meanSquare);
+}
+
 /** 0 in silence, which must not take on the room's noise, and in the pair's two words. */
 function getUnvoicedScale({ audibleWeight, pairWordWeight }: SourceFrame): number {
   return audibleWeight * (1 - pairWordWeight);
 }
 
 /** Smooths the change over time and not the envelope itself, so that onsets stay sharp. */
-async function smoothChanges(
-  { frames, signal }: MappingContext,
-  cepstra: number[][],
-): Promise<number[][]> {
-  const changes = await mapTimeSliced(frames, (frame, index) =>
-    subtractVectors(cepstra[index], frame.cepstrum),
-  );
-
-  function smoothFrame(change: number[], index: number): number[] {
-    const adjacentMean = interpolateVectors(
-      changes[index - 1] ?? change,
-      changes[index + 1] ?? change,
+function smoothChanges({ signal }: MappingContext, changesDb: number[][]): Promise<number[][]> {
+  function smoothFrame(changeDb: number[], index: number): number[] {
+    const adjacentMeanDb = interpolateVectors(
+      changesDb[index - 1] ?? changeDb,
+      changesDb[index + 1] ?? changeDb,
       0.5,
     );
-    return addScaled(cepstra[index], subtractVectors(adjacentMean, change), SMOOTHING_SHARE);
+    return interpolateVectors(changeDb, adjacentMeanDb, SMOOTHING_SHARE);
   }
 
-  return mapTimeSliced(changes, smoothFrame, signal);
+  return mapTimeSliced(changesDb, smoothFrame, signal);
 }
 
-/** Averaging and smoothing make the voiced frames too alike, which sounds muffled. */
-async function restoreCovariance(
-  { frames, profile, signal }: MappingContext,
-  cepstra: number[][],
-): Promise<number[][]> {
-  const voicedCepstra = cepstra.filter((_, index) => isVoiced(frames[index]));
-  const transportVoiced = await fitTransport(voicedCepstra, profile.voicedGaussian);
-  return mapTimeSliced(
-    cepstra,
-    (cepstrum, index) =>
-      interpolateVectors(cepstrum, transportVoiced(cepstrum), frames[index].voicedWeight),
-    signal,
-  );
-}
-
-/** The covariance of a learner who merges two sounds would merge them in the pair's words too. */
+/**
+ * The covariance of a learner who merges two sounds would merge them in the pair's words too.
+ * The average change is the same in both words, so it is kept.
+ */
 function protectPairWords(
-  { frames, equalizerDb, signal }: MappingContext,
-  cepstra: number[][],
+  { frames, equalizer, signal }: MappingContext,
+  changesDb: number[][],
 ): Promise<number[][]> {
-  function protectFrame({ cepstrum, pairWordWeight }: SourceFrame, index: number): number[] {
-    if (pairWordWeight === 0) return cepstra[index];
-    const formantChangesDb = convertCepstrumToLevels(subtractVectors(cepstra[index], cepstrum)).map(
-      (changeDb, band) => FORMANT_WEIGHTS[band] * (changeDb - equalizerDb[band]),
-    );
+  function protectFrame({ voicedWeight, pairWordWeight }: SourceFrame, index: number): number[] {
+    if (pairWordWeight === 0) return changesDb[index];
+    const averageDb = interpolateVectors(equalizer.gainsDb, equalizer.differencesDb, voicedWeight);
     const share = PAIR_WORD_REVERSAL_SHARE * pairWordWeight;
-    return addScaled(cepstra[index], convertLevelsToCepstrum(formantChangesDb), -share);
+    return changesDb[index].map(
+      (changeDb, band) => changeDb - share * FORMANT_WEIGHTS[band] * (changeDb - averageDb[band]),
+    );
   }
 
   return mapTimeSliced(frames, protectFrame, signal);
