@@ -1,14 +1,14 @@
 import { computeMedian } from "@/src/lib/analysis/math";
 import type { PcmAudio, TimeSpan } from "@/src/lib/analysis/pcm";
-import { yieldToUi } from "@/src/lib/analysis/time-slicing";
+import { runTimeSlicedLoop, yieldToUi } from "@/src/lib/analysis/time-slicing";
 import type { ConversionOptions } from "../synth";
-import { applyGains } from "./apply-gains";
 import { blendTimbres } from "./blend-timbres";
 import { createGainLimiter, fitEqualizer } from "./frame-gains";
 import { mapEnvelopes } from "./map-envelopes";
-import { mapTimeSliced } from "./map-time-sliced";
 import { createShortTimeTransform } from "./short-time-transform";
 import { analyzeSourceFrames, type SourceContext } from "./source-frames";
+import { createGainInterpolator } from "./spectral-envelope";
+import { subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
 
 /** The encoder marks unvoiced frames with an F0 near 0, and passes through low values around them. */
@@ -67,9 +67,19 @@ async function filterEnvelopes(
   profile: VoiceProfile,
   signal?: AbortSignal,
 ): Promise<PcmAudio> {
-  const frames = await analyzeSourceFrames(createShortTimeTransform(audio), context, signal);
+  const transform = createShortTimeTransform(audio);
+  const frames = await analyzeSourceFrames(transform, context, signal);
   const equalizer = fitEqualizer(frames, profile);
-  const changesDb = await mapEnvelopes({ frames, profile, equalizer, signal });
-  const gainsDb = await mapTimeSliced(changesDb, createGainLimiter(equalizer), signal);
-  return applyGains(audio, frames, gainsDb, signal);
+  const cepstra = await mapEnvelopes({ frames, profile, equalizerDb: equalizer.gainsDb, signal });
+
+  const computeGainsDb = createGainLimiter(equalizer);
+  const interpolateGains = createGainInterpolator(transform.binCount, transform.binHz);
+  const samples = new Float32Array(audio.samples.length);
+  function filterFrame(index: number): void {
+    const { spectrum, cepstrum } = frames[index];
+    const gains = interpolateGains(computeGainsDb(subtractVectors(cepstra[index], cepstrum)));
+    transform.addFilteredFrame(samples, index, spectrum, gains);
+  }
+  await runTimeSlicedLoop(frames.length, filterFrame, signal);
+  return { samples, sampleRate: audio.sampleRate };
 }

@@ -1,7 +1,7 @@
 import { clamp, computeColumnMeans, computeMedian, computeRamp } from "@/src/lib/analysis/math";
 import { isVoiced, type SourceFrame } from "./source-frames";
 import { BAND_COUNT, convertCepstrumToLevels } from "./spectral-envelope";
-import { applyBinomialFilter, subtractVectors } from "./vectors";
+import { interpolateVectors, applyBinomialFilter, subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
 
 /** Averages over about fifteen bands, which keeps the spectral tilt and removes every formant. */
@@ -13,13 +13,11 @@ const WEAK_BAND_DB = -20;
 const MISSING_BAND_DB = -30;
 /** A greater deviation from the equalizer would raise the decoder's noise into hiss. */
 const MAX_DEVIATION_DB = 20;
-/** Averaged and limited changes fall short of the learner's voice. More than this costs clarity. */
-const DEVIATION_FACTOR = 1.15;
+/** The bands overlap, which blurs a gain curve. Adding this much of its detail compensates. */
+const SHARPENING_SHARE = 0.4;
 
-export type Equalizer = {
-  /** The learner's average voiced envelope less that of the decoded audio. */
-  differencesDb: number[];
-  /** The smooth part of `differencesDb`, which every frame receives. */
+type Equalizer = {
+  /** The smooth difference between the learner's average spectrum and that of the decoded audio. */
   gainsDb: number[];
   /** For each band, from 0 where the recordings lack it to 1. */
   bandWeights: number[];
@@ -35,7 +33,6 @@ export function fitEqualizer(frames: SourceFrame[], profile: VoiceProfile): Equa
   );
   const medianDb = computeMedian(differencesDb);
   return {
-    differencesDb,
     gainsDb: applyBinomialFilter(differencesDb, EQUALIZER_PASS_COUNT),
     bandWeights: differencesDb.map((value) =>
       computeRamp(value - medianDb, MISSING_BAND_DB, WEAK_BAND_DB),
@@ -43,23 +40,24 @@ export function fitEqualizer(frames: SourceFrame[], profile: VoiceProfile): Equa
   };
 }
 
-/** Returns a function from a change of levels to the gains that `createGainInterpolator` takes. */
+/** Returns a function from a change of cepstrum to the gains that `createGainInterpolator` takes. */
 export function createGainLimiter({
   gainsDb,
   bandWeights,
-}: Equalizer): (changesDb: number[]) => number[] {
+}: Equalizer): (change: number[]) => number[] {
   const medianDb = computeMedian(gainsDb);
   const limitedDb = gainsDb.map((gainDb) =>
     clamp(gainDb - medianDb, -MAX_EQUALIZER_DB, MAX_EQUALIZER_DB),
   );
   // The recordings say nothing about the frequencies above the last band, so those are never raised.
   const upperGainDb = Math.min(0, limitedDb[BAND_COUNT - 1]);
-  return (changesDb) =>
-    subtractVectors(changesDb, gainsDb)
+  return (change) => {
+    const deviationsDb = subtractVectors(convertCepstrumToLevels(change), gainsDb);
+    return interpolateVectors(deviationsDb, applyBinomialFilter(deviationsDb, 2), -SHARPENING_SHARE)
       .map(
         (value, band) =>
-          limitedDb[band] +
-          bandWeights[band] * clamp(DEVIATION_FACTOR * value, -MAX_DEVIATION_DB, MAX_DEVIATION_DB),
+          limitedDb[band] + bandWeights[band] * clamp(value, -MAX_DEVIATION_DB, MAX_DEVIATION_DB),
       )
       .concat(upperGainDb);
+  };
 }

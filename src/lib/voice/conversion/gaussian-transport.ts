@@ -40,24 +40,20 @@ export async function fitGaussian(cepstra: number[][]): Promise<Gaussian> {
   return { frameCount: cepstra.length, mean, covariance };
 }
 
-/**
- * Returns the affine map that gives `sourceCepstra` the mean of `target`, and moves them
- * `covarianceShare` of the way to its covariance.
- */
+/** Returns the affine map that gives `sourceCepstra` the mean and covariance of `target`. */
 export async function fitTransport(
   sourceCepstra: number[][],
   target: Gaussian,
-  covarianceShare = 1,
 ): Promise<(cepstrum: number[]) => number[]> {
   if (sourceCepstra.length === 0 || target.frameCount === 0) return (cepstrum) => cepstrum;
   const source = await fitGaussian(sourceCepstra);
-  const share = covarianceShare * Math.min(1, target.frameCount / RELIABLE_FRAME_COUNT);
+  const reliability = Math.min(1, target.frameCount / RELIABLE_FRAME_COUNT);
   const displacementRows = await computeTransportMatrix(source.covariance, target.covariance);
   displacementRows.forEach((row, index) => row[index]--);
   return (cepstrum) => {
     const deviation = subtractVectors(cepstrum, source.mean);
     const displacement = multiplyByMatrix(displacementRows, deviation);
-    return addScaled(addScaled(target.mean, deviation, 1), displacement, share);
+    return addScaled(addScaled(target.mean, deviation, 1), displacement, reliability);
   };
 }
 

@@ -1,5 +1,4 @@
-import { computeDotProduct, computeRamp, computeSum } from "@/src/lib/analysis/math";
-import type { Equalizer } from "./frame-gains";
+import { computeRamp } from "@/src/lib/analysis/math";
 import { fitTransport } from "./gaussian-transport";
 import { mapTimeSliced } from "./map-time-sliced";
 import { createFrameMatcher } from "./nearest-frames";
@@ -13,46 +12,44 @@ import {
 import { addScaled, interpolateVectors, applyBinomialFilter, subtractVectors } from "./vectors";
 import type { VoiceProfile } from "./voice-profile";
 
-/** The covariance of a few sentences depends on their words as well as on the voice. */
-const VOICED_COVARIANCE_SHARE = 0.5;
-/** The shares of the distance to the learner's envelope that an unvoiced frame moves. */
+/** The shares of the distance to the learner's envelope that a frame moves. */
 const UNVOICED_TRANSPORT_SHARE = 0.5;
+const FORMANT_SHARE = 0.8;
 const UNVOICED_OUTLINE_SHARE = 0.5;
 const UNVOICED_DETAIL_SHARE = 0.9;
-/** Formants at a greater RMS distance belong to another sound, and not only to another voice. */
-const SAME_SOUND_DISTANCE_DB = 4.5;
 /** The share of the change to a pair word's formants that is undone at the end. */
-const PAIR_WORD_REVERSAL_SHARE = 0.9;
+const PAIR_WORD_REVERSAL_SHARE = 0.75;
 /** The outline of an envelope, which tells fricatives apart, is its mean over about five bands. */
 const OUTLINE_PASS_COUNT = 10;
-/** The share of a frame's change that comes from its two neighbours in time. It limits warble. */
-const SMOOTHING_SHARE = 0.2;
+/** The share of a frame's change that comes from its two neighbours in time. It prevents warble. */
+const SMOOTHING_SHARE = 0.4;
 
 /** 1 where the first three formants lie. They carry the pronunciation, and so the learner's errors. */
 const FORMANT_WEIGHTS = BAND_CENTRES_HZ.map(
-  (bandHz) => computeRamp(bandHz, 150, 300) * computeRamp(bandHz, 4100, 2700),
+  (bandHz) => computeRamp(bandHz, 250, 400) * computeRamp(bandHz, 4100, 2700),
 );
-const FORMANT_WEIGHT_SUM = computeSum(FORMANT_WEIGHTS);
 
 type MappingContext = {
   frames: SourceFrame[];
   profile: VoiceProfile;
-  equalizer: Equalizer;
+  /** The smooth difference between the two average spectra, which every frame receives. */
+  equalizerDb: number[];
   signal?: AbortSignal;
 };
 
-/** Returns, for each frame, the change of its band levels in dB that gives the learner's voice. */
+/** Returns, for each frame, the cepstrum that it should have in the learner's voice. */
 export async function mapEnvelopes(context: MappingContext): Promise<number[][]> {
   const transported = await transportFrames(context);
-  const changesDb = await moveToNearestFrames(context, transported);
-  return protectPairWords(context, await smoothChanges(context, changesDb));
+  const matched = await moveToNearestFrames(context, transported);
+  const restored = await restoreCovariance(context, await smoothChanges(context, matched));
+  return protectPairWords(context, restored);
 }
 
-/** Approaches the mean and covariance of the learner's voiced frames, and of the unvoiced ones. */
+/** Matches the mean and covariance of the learner's voiced frames, and of the unvoiced ones. */
 async function transportFrames({
   frames,
   profile,
-  equalizer,
+  equalizerDb,
   signal,
 }: MappingContext): Promise<number[][]> {
   const unvoicedFrames = frames.filter((frame) => !isVoiced(frame) && frame.audibleWeight > 0.5);
@@ -60,20 +57,19 @@ async function transportFrames({
   const transportVoiced = await fitTransport(
     frames.filter(isVoiced).map(getCepstrum),
     profile.voicedGaussian,
-    VOICED_COVARIANCE_SHARE,
   );
   const transportUnvoiced = await fitTransport(
     unvoicedFrames.map(getCepstrum),
     profile.unvoicedGaussian,
   );
-  const equalizerCepstrum = convertLevelsToCepstrum(equalizer.gainsDb);
+  const equalizer = convertLevelsToCepstrum(equalizerDb);
 
   function transportFrame(frame: SourceFrame): number[] {
     const { cepstrum, voicedWeight } = frame;
     if (voicedWeight === 1) return transportVoiced(cepstrum);
     const share = UNVOICED_TRANSPORT_SHARE * getUnvoicedScale(frame);
     const unvoiced = interpolateVectors(
-      addScaled(cepstrum, equalizerCepstrum, 1),
+      addScaled(cepstrum, equalizer, 1),
       transportUnvoiced(cepstrum),
       share,
     );
@@ -83,21 +79,22 @@ async function transportFrames({
   return mapTimeSliced(frames, transportFrame, signal);
 }
 
-/** Returns the changes from the decoded band levels, which include the transport to `cepstra`. */
 function moveToNearestFrames(
   { frames, profile, signal }: MappingContext,
   cepstra: number[][],
 ): Promise<number[][]> {
-  const findNearestMean = createFrameMatcher(concatenateFrames(profile.recordings));
+  const findNearestMean = createFrameMatcher(concatenateFrames(profile.recordings), cepstra);
 
   function moveFrame(cepstrum: number[], index: number): number[] {
-    const frame = frames[index];
-    const transportDb = convertCepstrumToLevels(subtractVectors(cepstrum, frame.cepstrum));
-    if (frame.audibleWeight === 0) return transportDb;
+    if (frames[index].audibleWeight === 0) return cepstrum;
     const differencesDb = convertCepstrumToLevels(
-      subtractVectors(findNearestMean(cepstrum), cepstrum),
+      subtractVectors(findNearestMean(index), cepstrum),
     );
-    return addScaled(transportDb, limitMovement(frame, differencesDb), 1);
+    return addScaled(
+      cepstrum,
+      convertLevelsToCepstrum(limitMovement(frames[index], differencesDb)),
+      1,
+    );
   }
 
   return mapTimeSliced(cepstra, moveFrame, signal);
@@ -106,7 +103,7 @@ function moveToNearestFrames(
 /** Returns the part of `differencesDb` that changes the voice more than the pronunciation. */
 function limitMovement(frame: SourceFrame, differencesDb: number[]): number[] {
   const { voicedWeight, pairWordWeight } = frame;
-  const formantShare = computeFormantShare(differencesDb) * (1 - pairWordWeight);
+  const formantShare = FORMANT_SHARE * (1 - pairWordWeight);
   const voicedDb = differencesDb.map(
     (differenceDb, band) =>
       voicedWeight * differenceDb * (1 - FORMANT_WEIGHTS[band] * (1 - formantShare)),
@@ -121,47 +118,59 @@ function limitMovement(frame: SourceFrame, differencesDb: number[]): number[] {
   return addScaled(voicedDb, unvoicedDb, unvoicedWeight);
 }
 
-/** 1 for the same sound. It falls with the squared distance where the profile lacks the sound. */
-function computeFormantShare(differencesDb: number[]): number {
-  const squares = applyBinomialFilter(differencesDb, 2).map((value) => value * value);
-  const meanSquare = computeDotProduct(FORMANT_WEIGHTS, squares, 0) / FORMANT_WEIGHT_SUM;
-  return Math.min(1, SAME_SOUND_DISTANCE_DB ** 2 / meanSquare);
-}
-
 /** 0 in silence, which must not take on the room's noise, and in the pair's two words. */
 function getUnvoicedScale({ audibleWeight, pairWordWeight }: SourceFrame): number {
   return audibleWeight * (1 - pairWordWeight);
 }
 
 /** Smooths the change over time and not the envelope itself, so that onsets stay sharp. */
-function smoothChanges({ signal }: MappingContext, changesDb: number[][]): Promise<number[][]> {
-  function smoothFrame(changeDb: number[], index: number): number[] {
-    const adjacentMeanDb = interpolateVectors(
-      changesDb[index - 1] ?? changeDb,
-      changesDb[index + 1] ?? changeDb,
+async function smoothChanges(
+  { frames, signal }: MappingContext,
+  cepstra: number[][],
+): Promise<number[][]> {
+  const changes = await mapTimeSliced(frames, (frame, index) =>
+    subtractVectors(cepstra[index], frame.cepstrum),
+  );
+
+  function smoothFrame(change: number[], index: number): number[] {
+    const adjacentMean = interpolateVectors(
+      changes[index - 1] ?? change,
+      changes[index + 1] ?? change,
       0.5,
     );
-    return interpolateVectors(changeDb, adjacentMeanDb, SMOOTHING_SHARE);
+    return addScaled(cepstra[index], subtractVectors(adjacentMean, change), SMOOTHING_SHARE);
   }
 
-  return mapTimeSliced(changesDb, smoothFrame, signal);
+  return mapTimeSliced(changes, smoothFrame, signal);
 }
 
-/**
- * The covariance of a learner who merges two sounds would merge them in the pair's words too.
- * The average change is the same in both words, so it is kept.
- */
-function protectPairWords(
-  { frames, equalizer, signal }: MappingContext,
-  changesDb: number[][],
+/** Averaging and smoothing make the voiced frames too alike, which sounds muffled. */
+async function restoreCovariance(
+  { frames, profile, signal }: MappingContext,
+  cepstra: number[][],
 ): Promise<number[][]> {
-  function protectFrame({ voicedWeight, pairWordWeight }: SourceFrame, index: number): number[] {
-    if (pairWordWeight === 0) return changesDb[index];
-    const averageDb = interpolateVectors(equalizer.gainsDb, equalizer.differencesDb, voicedWeight);
-    const share = PAIR_WORD_REVERSAL_SHARE * pairWordWeight;
-    return changesDb[index].map(
-      (changeDb, band) => changeDb - share * FORMANT_WEIGHTS[band] * (changeDb - averageDb[band]),
+  const voicedCepstra = cepstra.filter((_, index) => isVoiced(frames[index]));
+  const transportVoiced = await fitTransport(voicedCepstra, profile.voicedGaussian);
+  return mapTimeSliced(
+    cepstra,
+    (cepstrum, index) =>
+      interpolateVectors(cepstrum, transportVoiced(cepstrum), frames[index].voicedWeight),
+    signal,
+  );
+}
+
+/** The covariance of a learner who merges two sounds would merge them in the pair's words too. */
+function protectPairWords(
+  { frames, equalizerDb, signal }: MappingContext,
+  cepstra: number[][],
+): Promise<number[][]> {
+  function protectFrame({ cepstrum, pairWordWeight }: SourceFrame, index: number): number[] {
+    if (pairWordWeight === 0) return cepstra[index];
+    const formantChangesDb = convertCepstrumToLevels(subtractVectors(cepstra[index], cepstrum)).map(
+      (changeDb, band) => FORMANT_WEIGHTS[band] * (changeDb - equalizerDb[band]),
     );
+    const share = PAIR_WORD_REVERSAL_SHARE * pairWordWeight;
+    return addScaled(cepstra[index], convertLevelsToCepstrum(formantChangesDb), -share);
   }
 
   return mapTimeSliced(frames, protectFrame, signal);

@@ -17,10 +17,10 @@ test.each([300, 6000])(
       profileCepstra.flatMap((cepstrum) => encodeFrame(cepstrum, "voiced")),
     );
     const passage = profileCepstra.slice(203, 233);
-    const findNearestMean = createFrameMatcher(profileFrames);
+    const findNearestMean = createFrameMatcher(profileFrames, passage);
 
-    const distances = passage.map((cepstrum) =>
-      Math.hypot(...subtractVectors(findNearestMean(cepstrum), cepstrum)),
+    const distances = passage.map((cepstrum, frame) =>
+      Math.hypot(...subtractVectors(findNearestMean(frame), cepstrum)),
     );
 
     expect(Math.max(...distances.slice(12, 28))).toBeLessThan(10);

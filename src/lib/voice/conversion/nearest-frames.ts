@@ -1,29 +1,44 @@
-import { computeColumnMeans, createArray } from "@/src/lib/analysis/math";
+import { clamp, computeColumnMeans, createArray } from "@/src/lib/analysis/math";
 import { decodeCepstrum, FRAME_BYTES, QUANTIZATION_STEPS } from "./profile-frames";
 import { BAND_COUNT } from "./spectral-envelope";
 
 const NEIGHBOUR_COUNT = 3;
 /** The lower coefficients identify the sound. The higher ones are the detail to be copied. */
-const MATCH_ORDER = 22;
+const MATCH_ORDER = 14;
+/** Matching the adjacent frames as well keeps a transition's direction. */
+const CONTEXT_FRAMES = 1;
 /** Bounds the time for one frame, whatever the size of the profile. */
 const MAX_CANDIDATE_COUNT = 800;
+
+/** Low orders come first: they vary most, so most candidates are rejected after a few terms. */
+const TERMS = createArray(MATCH_ORDER, (order) =>
+  [0, -CONTEXT_FRAMES, CONTEXT_FRAMES].map((frameOffset) => ({ order, frameOffset })),
+).flat();
+const TERM_BYTE_OFFSETS = TERMS.map(({ order, frameOffset }) => frameOffset * FRAME_BYTES + order);
 
 type Neighbour = { frame: number; distance: number };
 
 /**
- * Returns a function from a cepstrum to the mean cepstrum of its nearest profile frames.
+ * Returns a function from an index of `cepstra` to the mean cepstrum of its nearest profile frames.
  * Call it in frame order: in a large profile each call scans only a subset, and also tries the
  * successors of the previous call's neighbours, so a good match, once found, is followed.
  */
-export function createFrameMatcher(profileFrames: Int8Array): (cepstrum: number[]) => number[] {
-  const lastCandidate = profileFrames.length / FRAME_BYTES - 1;
+export function createFrameMatcher(
+  profileFrames: Int8Array,
+  cepstra: number[][],
+): (frame: number) => number[] {
+  const lastCandidate = profileFrames.length / FRAME_BYTES - 1 - CONTEXT_FRAMES;
   const stride = Math.ceil(lastCandidate / MAX_CANDIDATE_COUNT);
   const subset: number[] = [];
-  for (let frame = 0; frame <= lastCandidate; frame += stride) subset.push(frame);
+  for (let frame = CONTEXT_FRAMES; frame <= lastCandidate; frame += stride) subset.push(frame);
   let nearestFrames: number[] = [];
 
-  return (cepstrum) => {
-    const query = createArray(MATCH_ORDER, (order) => cepstrum[order] / QUANTIZATION_STEPS[order]);
+  return (frame) => {
+    const query = TERMS.map(
+      ({ order, frameOffset }) =>
+        cepstra[clamp(frame + frameOffset, 0, cepstra.length - 1)][order] /
+        QUANTIZATION_STEPS[order],
+    );
     const successors = nearestFrames.map((nearestFrame) =>
       Math.min(nearestFrame + 1, lastCandidate),
     );
@@ -41,8 +56,9 @@ function findNearestFrames(
   query: number[],
 ): number[] {
   // Hermes reads local variables much faster than those of the module.
+  const byteOffsets = TERM_BYTE_OFFSETS;
   const frameBytes = FRAME_BYTES;
-  const orderCount = query.length;
+  const termCount = query.length;
   const candidateCount = candidates.length;
   const neighbours: Neighbour[] = [];
   let maxDistance = Infinity;
@@ -50,9 +66,8 @@ function findNearestFrames(
     const frame = candidates[index];
     const frameOffset = frame * frameBytes;
     let distance = 0;
-    // Low orders vary most, so most candidates are rejected after a few of them.
-    for (let order = 0; order < orderCount && distance < maxDistance; order++) {
-      const difference = query[order] - profileFrames[frameOffset + order];
+    for (let term = 0; term < termCount && distance < maxDistance; term++) {
+      const difference = query[term] - profileFrames[frameOffset + byteOffsets[term]];
       distance += difference * difference;
     }
     if (distance < maxDistance) maxDistance = insertNeighbour(neighbours, { frame, distance });

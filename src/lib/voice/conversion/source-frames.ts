@@ -18,9 +18,6 @@ const SPAN_MARGIN_SECONDS = 0.03;
 /** One frame of the decoded audio. The weights are from 0 to 1 and change gradually. */
 export type SourceFrame = {
   spectrum: Spectrum;
-  /** The pitch with which `bandLevelsDb` was measured: the median in an unvoiced frame. */
-  analysisPitchHz: number;
-  bandLevelsDb: number[];
   /** As in the profile, the level is relative to the mean of the voiced frames. */
   cepstrum: number[];
   voicedWeight: number;
@@ -42,15 +39,12 @@ export async function analyzeSourceFrames(
 ): Promise<SourceFrame[]> {
   const measurements = await mapTimeSliced(
     createArray(transform.frameCount, (frame) => pitchHz[frame] || medianPitchHz),
-    (analysisPitchHz, frame) => {
+    (framePitchHz, frame) => {
       const spectrum = transform.computeSpectrum(frame);
-      const powers = measureBandPowers(spectrum, transform.binHz, analysisPitchHz);
-      const bandLevelsDb = powers.map(convertPowerToDb);
+      const powers = measureBandPowers(spectrum, transform.binHz, framePitchHz);
       return {
         spectrum,
-        analysisPitchHz,
-        bandLevelsDb,
-        cepstrum: convertLevelsToCepstrum(bandLevelsDb),
+        cepstrum: convertLevelsToCepstrum(powers.map(convertPowerToDb)),
         levelDb: convertPowerToDb(computeMean(powers)),
         voicingDb: convertPowerToDb(computeMean(powers.slice(0, VOICING_BAND_COUNT))),
       };
@@ -74,17 +68,13 @@ export async function analyzeSourceFrames(
   const voicedWeights = applyBinomialFilter(voicedFlags.map(Number), 1);
   const pairWordWeights = applyBinomialFilter(pairWordFlags.map(Number), 1);
 
-  return measurements.map(
-    ({ spectrum, analysisPitchHz, bandLevelsDb, cepstrum, levelDb }, frame) => ({
-      spectrum,
-      analysisPitchHz,
-      bandLevelsDb,
-      cepstrum,
-      voicedWeight: voicedWeights[frame],
-      audibleWeight: computeRamp(peakDb - levelDb, SILENT_RANGE_DB, AUDIBLE_RANGE_DB),
-      pairWordWeight: pairWordWeights[frame],
-    }),
-  );
+  return measurements.map(({ spectrum, cepstrum, levelDb }, frame) => ({
+    spectrum,
+    cepstrum,
+    voicedWeight: voicedWeights[frame],
+    audibleWeight: computeRamp(peakDb - levelDb, SILENT_RANGE_DB, AUDIBLE_RANGE_DB),
+    pairWordWeight: pairWordWeights[frame],
+  }));
 }
 
 export function isVoiced(frame: SourceFrame): boolean {

@@ -62,19 +62,12 @@ export function createGainInterpolator(
 ): (gainsDb: number[]) => number[] {
   const positions = createArray(binCount, (bin) => {
     const ratio = (MEL_CORNER_HZ + bin * binHz) / (MEL_CORNER_HZ + LOWEST_BAND_HZ);
-    return Math.max(0, Math.log(ratio) / LOG_BAND_STEP);
-  }).filter((position) => position < BAND_COUNT);
+    return clamp(Math.log(ratio) / LOG_BAND_STEP, 0, BAND_COUNT);
+  });
   return (gainsDb) => {
     const amplitudes = gainsDb.map(convertDbToAmplitude);
-    const gains = new Array<number>(binCount).fill(amplitudes[BAND_COUNT]);
-    const positionCount = positions.length;
-    // On Hermes, a call of `interpolateAt` for each bin would take longer than its arithmetic.
-    for (let bin = 0; bin < positionCount; bin++) {
-      const position = positions[bin];
-      const band = position | 0;
-      const lower = amplitudes[band];
-      gains[bin] = lower + (position - band) * (amplitudes[band + 1] - lower);
-    }
+    const gains = positions.slice();
+    for (let bin = 0; bin < binCount; bin++) gains[bin] = interpolateAt(amplitudes, gains[bin]);
     return gains;
   };
 }
