@@ -42,7 +42,7 @@ export async function measureWordFigures(judges: Judges, pairs: PairDraft[]): Pr
       await runForcedChoices(judges, "whisper-base", pairs),
     ),
     createShareFigure(
-      "Forced choice, whisper-small (independent)",
+      "Forced choice, whisper-small (not used for selection)",
       await runForcedChoices(judges, "whisper-small", sample),
     ),
   ];

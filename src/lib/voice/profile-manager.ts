@@ -17,7 +17,7 @@ import {
 const MAX_REBUILD_RECORDING_COUNT = 40;
 
 /** Keeps the stored profile. Calls run in order, so a load sees every recording added before it. */
-export interface ProfileManager {
+interface ProfileManager {
   /** Rebuilds a corrupt or missing profile. Resolves to null when no recording can feed one. */
   loadProfile(): Promise<VoiceProfile | null>;
   addRecording(input: ProfileInput): Promise<void>;
